@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { MAX_REQUEST_CHARACTERS } from './limits';
+
+const requestTextSchema = z.string().min(1).max(MAX_REQUEST_CHARACTERS);
+
+export const textReplySchema = z.object({ text: z.string() });
+export type TextReply = z.infer<typeof textReplySchema>;
+
+export const improveRequestSchema = z.object({ text: requestTextSchema });
+export type ImproveRequest = z.infer<typeof improveRequestSchema>;
+
+export const SUMMARY_LENGTHS = ['short', 'medium', 'detailed'] as const;
+export const summaryLengthSchema = z.enum(SUMMARY_LENGTHS);
+export type SummaryLength = z.infer<typeof summaryLengthSchema>;
+
+export const summaryRequestSchema = z.object({ text: requestTextSchema, length: summaryLengthSchema });
+export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
+
+export const summaryReplySchema = z.object({ summary: z.string().min(1), keyPoints: z.array(z.string()) });
+export type SummaryReply = z.infer<typeof summaryReplySchema>;
+
+export const translateRequestSchema = z.object({
+  text: requestTextSchema,
+  /** A BCP-47 code, or a name that the user typed. */
+  language: z.string().trim().min(1).max(60),
+});
+export type TranslateRequest = z.infer<typeof translateRequestSchema>;
+
+export const QUESTION_COUNTS = [5, 10, 20] as const;
+export const questionTypeSchema = z.enum(['multipleChoice', 'trueFalse']);
+export type QuestionType = z.infer<typeof questionTypeSchema>;
+
+export const quizRequestSchema = z.object({
+  text: requestTextSchema,
+  count: z.literal(QUESTION_COUNTS),
+  type: questionTypeSchema,
+});
+export type QuizRequest = z.infer<typeof quizRequestSchema>;
+
+export const questionSchema = z.object({
+  id: z.string(),
+  type: questionTypeSchema,
+  prompt: z.string(),
+  options: z.array(z.string()),
+  answerIndex: z.int(),
+  explanation: z.string(),
+  /** The words of the source that the answer rests on. */
+  quote: z.string(),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+export const quizReplySchema = z.object({ questions: z.array(questionSchema).min(1) });
+export type QuizReply = z.infer<typeof quizReplySchema>;

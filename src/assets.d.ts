@@ -1,0 +1,5 @@
+// Metro turns an imported asset into the number that it is registered under.
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
