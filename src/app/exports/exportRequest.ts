@@ -1,0 +1,6 @@
+export const PACK_PARTS = ['pages', 'text', 'summary', 'translations', 'quiz', 'originals'] as const;
+export type PackPart = (typeof PACK_PARTS)[number];
+
+/** What to build from a document. "Convert to PDF" asks for the same `pdf` as Export does. */
+export type ExportRequest =
+  { kind: 'pdf' } | { kind: 'pack'; parts: PackPart[] } | { kind: 'handout'; quizId: string };
