@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { MAX_REQUEST_CHARACTERS } from './limits';
 
-const requestTextSchema = z.string().min(1).max(MAX_REQUEST_CHARACTERS);
+const requestTextSchema = z
+  .string()
+  .regex(/\S/, 'There is no text to work on.')
+  .refine(
+    (text) => text.length <= MAX_REQUEST_CHARACTERS,
+    `The text is longer than ${MAX_REQUEST_CHARACTERS} characters.`,
+  );
 
 export const textReplySchema = z.object({ text: z.string() });
 export type TextReply = z.infer<typeof textReplySchema>;
@@ -20,12 +26,16 @@ export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
 export const summaryReplySchema = z.object({ summary: z.string().min(1), keyPoints: z.array(z.string()) });
 export type SummaryReply = z.infer<typeof summaryReplySchema>;
 
+export const MAX_LANGUAGE_CHARACTERS = 60;
+
 export const translateRequestSchema = z.object({
   text: requestTextSchema,
-  /** A BCP-47 code, or a name that the user typed. */
-  language: z.string().trim().min(1).max(60),
+  /** A BCP-47 code, or a name that the user typed, on one line. */
+  language: z.string().trim().max(MAX_LANGUAGE_CHARACTERS).regex(/^.+$/),
 });
 export type TranslateRequest = z.infer<typeof translateRequestSchema>;
+
+export const QUIZ_FAILED_REASON = "Couldn't build quiz";
 
 export const QUESTION_COUNTS = [5, 10, 20] as const;
 export const questionTypeSchema = z.enum(['multipleChoice', 'trueFalse']);

@@ -1,0 +1,53 @@
+import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
+import { z } from 'zod';
+
+import { startOfDay } from '../../lib/calendarDays';
+import type { Exam, Memory, QuizQuestion, Study } from '../study/studyRecords';
+
+/** Before anyone gets up, and after the latest night of revision. */
+const STUDY_DAY_START_HOUR = 4;
+const DAYS_BEFORE_EXAM = [3, 1];
+
+// With a single step, a missed question returns in ten minutes and a known one in days.
+const scheduler = fsrs({ learning_steps: ['10m'], relearning_steps: ['10m'] });
+
+/** How many of a document's questions fall due at each moment. Small enough for its Library card. */
+export const reviewTimesSchema = z.array(z.tuple([z.number(), z.int()]));
+export type ReviewTimes = [dueAt: number, count: number][];
+
+export function memoryAfterAnswer(memory: Memory | null, isRight: boolean, now: Date): Memory {
+  // ts-fsrs refuses an answer from before the last one, which a clock that was set back would give.
+  const answeredAt = Math.max(now.getTime(), memory?.card.last_review ?? 0);
+  const rating = isRight ? Rating.Good : Rating.Again;
+  const { card } = scheduler.next(memory?.card ?? createEmptyCard(now), answeredAt, rating);
+
+  // A question that is due on Thursday is there all Thursday, whatever the hour of its last answer.
+  const due = new Date(card.due);
+  if (card.scheduled_days > 0) due.setHours(STUDY_DAY_START_HOUR, 0, 0, 0);
+  return { wasRight: isRight, card: { ...card, due: due.getTime(), last_review: answeredAt } };
+}
+
+/** When a question next comes up: as its memory asks, or sooner for an exam. Infinity for never. */
+export function dueTimeOf({ memory }: QuizQuestion, exam: Exam | null): number {
+  const answeredAt = memory?.card.last_review ?? 0;
+  const beforeExam = exam ? revisionTimes(exam).filter((time) => time > answeredAt) : [];
+  return Math.min(memory?.card.due ?? Infinity, ...beforeExam);
+}
+
+export function reviewTimesOf({ quizzes, exam }: Pick<Study, 'quizzes' | 'exam'>): ReviewTimes {
+  const counts = new Map<number, number>();
+  for (const question of quizzes.flatMap((quiz) => quiz.questions)) {
+    const dueAt = dueTimeOf(question, exam);
+    if (dueAt < Infinity) counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1);
+  }
+  return [...counts];
+}
+
+export function countDue(reviewTimes: ReviewTimes, now: number): number {
+  return reviewTimes.reduce((total, [dueAt, count]) => (dueAt <= now ? total + count : total), 0);
+}
+
+/** For an exam that was set at short notice, revision begins at once. */
+function revisionTimes({ day, setAt }: Exam): number[] {
+  return DAYS_BEFORE_EXAM.map((days) => Math.max(startOfDay(day, -days).getTime(), Date.parse(setAt)));
+}
