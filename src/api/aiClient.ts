@@ -12,9 +12,9 @@ import type {
 
 /** The AI service. Each call is one request, which its signal cancels. */
 export interface AiClient {
-  ocr(request: OcrRequest, signal: AbortSignal): Promise<OcrReply>;
-  improve(request: ImproveRequest, signal: AbortSignal): Promise<TextReply>;
-  summary(request: SummaryRequest, signal: AbortSignal): Promise<SummaryReply>;
-  translate(request: TranslateRequest, signal: AbortSignal): Promise<TextReply>;
-  quiz(request: QuizRequest, signal: AbortSignal): Promise<QuizReply>;
+  ocr: (request: OcrRequest, signal: AbortSignal) => Promise<OcrReply>;
+  improve: (request: ImproveRequest, signal: AbortSignal) => Promise<TextReply>;
+  summary: (request: SummaryRequest, signal: AbortSignal) => Promise<SummaryReply>;
+  translate: (request: TranslateRequest, signal: AbortSignal) => Promise<TextReply>;
+  quiz: (request: QuizRequest, signal: AbortSignal) => Promise<QuizReply>;
 }
