@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Dialog from './Dialog';
+
+export type Question = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+
+type ConfirmDialogProps = Question & { onConfirm: () => void; onCancel: () => void };
+
+export default function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Dialog title={title} message={message} onDismiss={onCancel}>
+      <ButtonRow>
+        <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import { createContext, useCallback, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import ConfirmDialog from './ConfirmDialog';
+import type { Question } from './ConfirmDialog';
+import OverlayHost from './OverlayHost';
+import ToastHost from './ToastHost';
+
+export type Confirm = (question: Question) => Promise<boolean>;
+
+type OpenQuestion = { question: Question; resolve: (isConfirmed: boolean) => void };
+
+type InterfaceHostProps = { children: ReactNode };
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Gives the screens inside it their sheets, dialogs, questions and toasts. */
+export default function InterfaceHost({ children }: InterfaceHostProps): ReactElement {
+  const [open, setOpen] = useState<OpenQuestion | null>(null);
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setOpen({ question, resolve })),
+    [],
+  );
+
+  function handleAnswer(isConfirmed: boolean): void {
+    setOpen(null);
+    open?.resolve(isConfirmed);
+  }
+
+  return (
+    <ToastHost>
+      <ConfirmContext value={confirm}>
+        <OverlayHost>
+          {children}
+          {open && (
+            <ConfirmDialog
+              {...open.question}
+              onConfirm={() => handleAnswer(true)}
+              onCancel={() => handleAnswer(false)}
+            />
+          )}
+        </OverlayHost>
+      </ConfirmContext>
+    </ToastHost>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
+
+import { textDirection } from '../../lib/textDirection';
+import { colors, radii, sizes, spacing, textStyles } from '../../styles/theme';
+import Text, { MAX_FONT_SCALE } from './Text';
+
+type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** For a field that a title just above it already names. Screen readers still hear the label. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  style?: StyleProp<ViewStyle>;
+};
+
+/**
+ * Inside a sheet or dialog, a new `value` arrives one render after the keystroke. TextInput would undo the
+ * keystroke in between and lose the cursor, so the field shows what was typed at once.
+ */
+function useTypedText(value: string): [string, (text: string) => void] {
+  const [typed, setTyped] = useState({ text: value, over: value });
+  if (typed.over !== value) setTyped({ text: value, over: value });
+  return [typed.text, (text) => setTyped({ text, over: value })];
+}
+
+export default function TextField({
+  label,
+  value,
+  onChangeText,
+  isLabelHidden = false,
+  error,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [text, setText] = useTypedText(value);
+  const [isFocused, setIsFocused] = useState(false);
+  const direction = textDirection(text);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    onChangeText(newText);
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text variant="label" tone="supporting">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        value={text}
+        onChangeText={handleChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.supporting}
+        cursorColor={colors.primary}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          { writingDirection: direction, textAlign: direction === 'rtl' ? 'right' : 'left' },
+        ]}
+        {...inputProps}
+      />
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  // No line height: iOS would push a single line of text off centre.
+  input: {
+    minHeight: sizes.button,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: colors.divider,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.field,
+    color: colors.text,
+    fontFamily: textStyles.reading.fontFamily,
+    fontSize: textStyles.reading.fontSize,
+  },
+  multiline: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 2 * sizes.button,
+    lineHeight: textStyles.reading.lineHeight,
+    textAlignVertical: 'top',
+  },
+  focused: { borderColor: colors.accent, backgroundColor: colors.card },
+  invalid: { borderColor: colors.danger },
+});

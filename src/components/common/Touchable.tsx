@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+import { opacities } from '../../styles/theme';
+
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** The base of every control: a button to screen readers unless told otherwise, and dimmed while pressed. */
+export default function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});

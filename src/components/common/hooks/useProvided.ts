@@ -1,0 +1,9 @@
+import { useContext } from 'react';
+import type { Context } from 'react';
+
+/** The value of a context that has no sensible default. */
+export function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error('This component must be rendered inside InterfaceHost.');
+  return value;
+}

@@ -1,0 +1,3 @@
+export default function AddAsImageScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CaptureScreen(_props: object): null {
+  return null;
+}

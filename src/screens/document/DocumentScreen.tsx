@@ -1,0 +1,3 @@
+export default function DocumentScreen(_props: object): null {
+  return null;
+}

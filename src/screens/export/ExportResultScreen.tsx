@@ -1,0 +1,3 @@
+export default function ExportResultScreen(_props: object): null {
+  return null;
+}

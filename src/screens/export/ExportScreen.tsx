@@ -1,0 +1,3 @@
+export default function ExportScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LibraryScreen(_props: object): null {
+  return null;
+}

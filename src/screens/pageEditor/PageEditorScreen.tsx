@@ -1,0 +1,3 @@
+export default function PageEditorScreen(_props: object): null {
+  return null;
+}

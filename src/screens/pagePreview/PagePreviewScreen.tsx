@@ -1,0 +1,3 @@
+export default function PagePreviewScreen(_props: object): null {
+  return null;
+}

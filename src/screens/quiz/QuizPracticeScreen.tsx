@@ -1,0 +1,3 @@
+export default function QuizPracticeScreen(_props: object): null {
+  return null;
+}

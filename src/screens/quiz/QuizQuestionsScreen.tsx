@@ -1,0 +1,3 @@
+export default function QuizQuestionsScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function QuizResultScreen(_props: object): null {
+  return null;
+}

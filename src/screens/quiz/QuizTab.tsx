@@ -1,0 +1,3 @@
+export default function QuizTab(_props: object): null {
+  return null;
+}

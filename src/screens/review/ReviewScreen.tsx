@@ -1,0 +1,3 @@
+export default function ReviewScreen(_props: object): null {
+  return null;
+}

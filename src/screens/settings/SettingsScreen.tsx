@@ -1,0 +1,3 @@
+export default function SettingsScreen(_props: object): null {
+  return null;
+}

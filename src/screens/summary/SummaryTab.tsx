@@ -1,0 +1,3 @@
+export default function SummaryTab(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TextEditorScreen(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TextTab(_props: object): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TranslationTab(_props: object): null {
+  return null;
+}
