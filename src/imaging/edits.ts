@@ -43,6 +43,9 @@ export const pageEditsSchema = pageGeometrySchema.extend({
 });
 export type PageEdits = z.infer<typeof pageEditsSchema>;
 
+/** What "Apply to all pages" copies. */
+export type PageLook = Pick<PageEdits, 'filter' | 'brightness'>;
+
 export const NO_EDITS: PageEdits = {
   corners: null,
   rotation: 0,

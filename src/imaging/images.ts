@@ -1,0 +1,94 @@
+import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
+
+import type { SkiaApi } from '../device/drawing';
+import { ExplainedError } from '../lib/errors';
+import type { Size } from '../lib/geometry';
+import { withTemporaries } from './disposal';
+import { AlphaType, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
+
+export type Draw = (canvas: SkCanvas) => void;
+
+/** Rows of pixels from the top left, each as four bytes: red, green, blue and alpha. */
+export type Pixels = Size & { data: Uint8Array };
+
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
+const OUT_OF_MEMORY = 'There isn’t enough memory for this page. Close some other apps, then try again.';
+
+export function sizeOfImage(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+  const image = withTemporaries((temporary) =>
+    skia.Image.MakeImageFromEncoded(temporary(skia.Data.fromBytes(bytes))),
+  );
+  if (!image) throw new ExplainedError('This image is damaged and can’t be opened.');
+  return image;
+}
+
+/** Draws on the CPU, which has no limit on an image's size and also works in the background. */
+export function drawImage(skia: SkiaApi, { width, height }: Size, draw: Draw): SkImage {
+  return withTemporaries((temporary) => {
+    const surface = temporary(allocated(skia.Surface.Make(width, height)));
+    draw(surface.getCanvas());
+    return surface.makeImageSnapshot();
+  });
+}
+
+export function drawPixels(skia: SkiaApi, { width, height }: Size, draw: Draw): Pixels {
+  return withTemporaries((temporary) => {
+    const canvas = temporary(allocated(skia.Surface.Make(width, height))).getCanvas();
+    draw(canvas);
+    return {
+      width,
+      height,
+      data: allocated(canvas.readPixels(0, 0, { width, height, ...RGBA })) as Uint8Array,
+    };
+  });
+}
+
+export function imageFromPixels(skia: SkiaApi, { width, height, data }: Pixels): SkImage {
+  return withTemporaries((temporary) =>
+    allocated(
+      skia.Image.MakeImage({ width, height, ...RGBA }, temporary(skia.Data.fromBytes(data)), width * 4),
+    ),
+  );
+}
+
+/** The image stretched to `size`, smoothly. Its edges repeat beyond that. */
+export function imageShader(skia: SkiaApi, image: SkImage, size: Size): SkShader {
+  return withTemporaries((temporary) => {
+    const scale = temporary(skia.Matrix());
+    scale.scale(size.width / image.width(), size.height / image.height());
+    return image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      FilterMode.Linear,
+      MipmapMode.Nearest,
+      scale,
+    );
+  });
+}
+
+export function fillWithShader(skia: SkiaApi, canvas: SkCanvas, shader: SkShader): void {
+  withTemporaries((temporary) => {
+    const paint = temporary(skia.Paint());
+    paint.setShader(shader);
+    canvas.drawPaint(paint);
+  });
+}
+
+export function fillWithImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
+  withTemporaries((temporary) => fillWithShader(skia, canvas, temporary(imageShader(skia, image, size))));
+}
+
+export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
+  return drawImage(skia, size, (canvas) => fillWithImage(skia, canvas, image, size));
+}
+
+/** Skia answers null when it cannot get the memory. */
+function allocated<Made>(object: Made | null): Made {
+  if (!object) throw new ExplainedError(OUT_OF_MEMORY);
+  return object;
+}

@@ -1,0 +1,55 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { SkiaApi } from '../../device/drawing';
+import type { FileUri } from '../../device/files';
+import type { Size } from '../../lib/geometry';
+import { withTemporaries } from '../disposal';
+import type { Overlay } from '../edits';
+import { decodeImage, imageShader } from '../images';
+import type { ImagingTools } from '../tools';
+import { drawText } from './textBox';
+import { loadTypesetter, type Typesetter } from './typesetter';
+
+/** `signatures` holds each signature's PNG by its id. */
+type OverlayAssets = { typesetter: Typesetter; signatures: Map<string, Uint8Array> };
+
+export async function loadOverlayAssets(
+  tools: ImagingTools,
+  overlays: Overlay[],
+  signatureUris: Record<string, FileUri>,
+): Promise<OverlayAssets> {
+  const signatures = new Map<string, Uint8Array>();
+  for (const [id, uri] of Object.entries(signatureUris)) {
+    const isPlaced = overlays.some((overlay) => overlay.type === 'signature' && overlay.signatureId === id);
+    if (isPlaced) signatures.set(id, await tools.files.read(uri));
+  }
+  return { typesetter: await loadTypesetter(tools), signatures };
+}
+
+/** Draws onto a finished page of `size`. A signature that no longer exists is left out. */
+export function drawOverlays(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  { typesetter, signatures, size }: OverlayAssets & { size: Size },
+  overlays: Overlay[],
+): void {
+  for (const overlay of overlays) {
+    canvas.save();
+    canvas.translate(overlay.x * size.width, overlay.y * size.height);
+    if (overlay.type === 'text') {
+      drawText(canvas, typesetter, overlay, size);
+    } else {
+      const png = signatures.get(overlay.signatureId);
+      if (png) drawPng(skia, canvas, png, { width: overlay.w * size.width, height: overlay.h * size.height });
+    }
+    canvas.restore();
+  }
+}
+
+function drawPng(skia: SkiaApi, canvas: SkCanvas, png: Uint8Array, size: Size): void {
+  withTemporaries((temporary) => {
+    const paint = temporary(skia.Paint());
+    paint.setShader(temporary(imageShader(skia, temporary(decodeImage(skia, png)), size)));
+    canvas.drawRect({ x: 0, y: 0, ...size }, paint);
+  });
+}
