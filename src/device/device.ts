@@ -9,6 +9,7 @@ import type { Pickers } from './pickers';
 import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { System } from './system';
+import type { ViewShot } from './viewShot';
 
 /** Everything that the app needs from the phone. */
 export interface Device extends Drawing {
@@ -22,4 +23,5 @@ export interface Device extends Drawing {
   sharing: Sharing;
   storage: KeyValueStorage;
   system: System;
+  viewShot: ViewShot;
 }

@@ -10,10 +10,12 @@ export type PdfPageProps = {
   onFailure?: () => void;
 };
 
+export type PdfViewerProps = PdfPageProps & { onZoomChange?: (isZoomed: boolean) => void };
+
 /** Both views fill their parent and show one whole page. */
 export interface PdfViews {
-  /** Light enough for a grid. */
+  /** Light enough for a grid. It leaves out annotations, such as a form's filled-in values. */
   Thumbnail: ComponentType<PdfPageProps>;
   /** Zooms sharply. Mount only one, and change its page rather than mounting it anew. */
-  Viewer: ComponentType<PdfPageProps & { onZoomChange?: (isZoomed: boolean) => void }>;
+  Viewer: ComponentType<PdfViewerProps>;
 }
