@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+export type SampleAnswersFrameProps = { children: ReactNode };
+
+/** Puts a strip above the app, so that nobody takes a canned answer for a model's. */
+export default function SampleAnswersFrame({ children }: SampleAnswersFrameProps): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <SafeAreaView edges={['top']} style={styles.strip}>
+        <Text style={styles.label}>Sample AI answers</Text>
+      </SafeAreaView>
+      {children}
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { backgroundColor: '#FEF3C7' },
+  label: { color: '#92400E', fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
+});
