@@ -16,3 +16,6 @@ export function explain(error: unknown, otherwise = 'Something went wrong. Pleas
   if (error instanceof ExplainedError) return error.message;
   return isStorageFull(error) ? STORAGE_FULL_MESSAGE : otherwise;
 }
+
+/** For the `catch` of tidying up that is tried again later, and whose failure costs the user nothing. */
+export function ignoreFailure(): void {}

@@ -1,0 +1,43 @@
+import { ignoreFailure } from '../../lib/errors';
+import { withDeadline } from '../../lib/withDeadline';
+import { cardsRebuilt } from '../documents/librarySlice';
+import { removeLeftovers } from '../documents/storage/leftovers';
+import { readLibrary } from '../documents/storage/readLibrary';
+import { restoreJobs } from '../jobs/restoreJobs';
+import { loadScan } from '../scan/storedScan';
+import { loadSignatures } from '../signatures/loadSignatures';
+import { connectionChanged } from './connectionSlice';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+import type { Services } from './services';
+import type { AppStore } from './store';
+import { READ_DEADLINE } from './storedRecord';
+
+export type OpenedStore = { store: AppStore; close: () => Promise<void> };
+
+/** Launches the app's state. When a read fails or hangs, it rejects without having written anything. */
+export async function openStore(services: Services): Promise<OpenedStore> {
+  const reading = Promise.all([restoreStore(services), readLibrary(services)]);
+  const [{ store, allowWrites, stop }, library] = await withDeadline(reading, READ_DEADLINE);
+
+  allowWrites();
+  store.dispatch(cardsRebuilt({ cards: library.cards, damagedIds: library.damagedIds }));
+  store.dispatch((_dispatch, _getState, { writeQueue }) => {
+    writeQueue(() => removeLeftovers(services, library.strayKeys)).catch(ignoreFailure);
+  });
+
+  const stopWatching = services.system.watchConnection((isOnline) => {
+    store.dispatch(connectionChanged(isOnline));
+  });
+  async function close(): Promise<void> {
+    stopWatching();
+    await stop();
+  }
+  return { store, close };
+}
+
+async function restoreStore(services: Services): Promise<PersistedStore> {
+  const persisted = await createPersistedStore(services);
+  const { dispatch } = persisted.store;
+  await Promise.all([dispatch(loadScan()), dispatch(loadSignatures()), dispatch(restoreJobs())]);
+  return persisted;
+}

@@ -1,0 +1,44 @@
+const HEAD_PREFIX = 'document/';
+const PART_PREFIX = 'part/';
+
+/** Where one part of a document is stored: the revision that wrote it, and how many slices it has. */
+export type PartAddress = [name: string, revision: number, sliceCount: number];
+
+export function headKey(documentId: string): string {
+  return HEAD_PREFIX + documentId;
+}
+
+export function partKeys(documentId: string, [name, revision, sliceCount]: PartAddress): string[] {
+  const keys: string[] = [];
+  for (let slice = 0; slice < sliceCount; slice++) {
+    keys.push(`${PART_PREFIX}${documentId}/${name}/${revision}/${slice}`);
+  }
+  return keys;
+}
+
+/** The parts that these keys hold, the earliest revisions first. */
+export function addressesOf(keys: string[]): PartAddress[] {
+  const firstSlices = keys.filter((key) => key.endsWith('/0'));
+  const addresses = firstSlices.map((first): PartAddress => {
+    const [, , name, revision] = first.split('/');
+    return [name, Number(revision), keys.filter((key) => key.startsWith(first.slice(0, -1))).length];
+  });
+  return addresses.sort(([, a], [, b]) => a - b);
+}
+
+/** Claims a new document's folder until its head is written, so that an import cut short is cleared away. */
+export function reservationKey(documentId: string): string {
+  return `${PART_PREFIX}${documentId}/reserved`;
+}
+
+export function isHeadKey(key: string): boolean {
+  return key.startsWith(HEAD_PREFIX);
+}
+
+export function isPartKey(key: string): boolean {
+  return key.startsWith(PART_PREFIX);
+}
+
+export function documentIdOf(key: string): string {
+  return key.split('/', 2)[1];
+}

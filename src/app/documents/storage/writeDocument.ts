@@ -1,0 +1,55 @@
+import type { KeyValueStorage } from '../../../device/keyValueStorage';
+import { ignoreFailure } from '../../../lib/errors';
+import { removeKeys, writeRecord } from '../../core/storedRecord';
+import { cardOf } from '../cards';
+import type { Document } from '../records';
+import { keysOfParts, readHead, type Head } from './head';
+import { headKey, partKeys, reservationKey, type PartAddress } from './keys';
+import { isSamePart, partsOf, sliceJson } from './parts';
+
+type Revision = { head: Head; newEntries: [key: string, slice: string][] };
+
+/** Stores `next` in place of `saved`, all or nothing. Only the parts that differ are written. */
+export async function writeDocument(
+  storage: KeyValueStorage,
+  saved: Document | null,
+  next: Document,
+): Promise<void> {
+  const savedHead = saved && (await readHead(storage, next.id));
+  const { head, newEntries } = nextRevision(savedHead, saved, next);
+
+  try {
+    if (newEntries.length > 0) await storage.multiSet(newEntries);
+    await writeRecord(storage, headKey(next.id), head);
+  } catch (error) {
+    await removeKeys(
+      storage,
+      newEntries.map(([key]) => key),
+    ).catch(ignoreFailure);
+    throw error;
+  }
+
+  // Only now: until the head is written, the old parts are the saved ones.
+  const replaced = savedHead?.parts.filter((address) => !head.parts.includes(address));
+  const oldKeys = replaced ? keysOfParts(next.id, replaced) : [reservationKey(next.id)];
+  await removeKeys(storage, oldKeys).catch(ignoreFailure);
+}
+
+function nextRevision(savedHead: Head | null, saved: Document | null, next: Document): Revision {
+  const head: Head = { revision: (savedHead?.revision ?? 0) + 1, card: cardOf(next), parts: [] };
+  const newEntries: Revision['newEntries'] = [];
+  const savedParts = saved && partsOf(saved);
+
+  for (const [name, part] of partsOf(next)) {
+    const savedAddress = savedHead?.parts.find(([savedName]) => savedName === name);
+    if (savedAddress && isSamePart(part, savedParts?.get(name))) {
+      head.parts.push(savedAddress);
+      continue;
+    }
+    const slices = sliceJson(part.toJson());
+    const address: PartAddress = [name, head.revision, slices.length];
+    head.parts.push(address);
+    partKeys(next.id, address).forEach((key, index) => newEntries.push([key, slices[index]]));
+  }
+  return { head, newEntries };
+}

@@ -1,0 +1,57 @@
+import { createNextState } from '@reduxjs/toolkit';
+
+import { ignoreFailure } from '../../lib/errors';
+import type { AppThunk } from '../core/store';
+import { DamagedDataError, readRecord, writeRecord } from '../core/storedRecord';
+import { filesOfPage, removeFiles } from '../documents/documentFiles';
+import { scanSchema, scanStored, type Scan } from './scanSlice';
+
+const SCAN_KEY = 'scan';
+export const SCAN_FOLDER = 'scan';
+
+export function loadScan(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    try {
+      dispatch(scanStored(await readRecord(storage, SCAN_KEY, scanSchema)));
+    } catch (error) {
+      // A damaged scan must not keep the library shut.
+      if (!(error instanceof DamagedDataError)) throw error;
+    }
+  };
+}
+
+/**
+ * Stores a change to the scan and then shows it. Files that the scan does not end up naming are removed,
+ * be they its old ones or `newFiles`.
+ */
+export function changeScan(recipe: (draft: Scan) => void, newFiles: string[] = []): AppThunk<Promise<void>> {
+  return (dispatch, getState, { files, storage, system, writeQueue }) =>
+    writeQueue(async () => {
+      const saved = getState().scan ?? { documentId: system.newId(), shots: [] };
+      try {
+        const next = createNextState(saved, (draft) => void recipe(draft));
+        if (next.shots.length > 0) await writeRecord(storage, SCAN_KEY, next);
+        else await storage.removeItem(SCAN_KEY);
+        dispatch(scanStored(next.shots.length > 0 ? next : null));
+      } finally {
+        const used = filesOfScan(getState().scan);
+        await removeFiles(
+          files,
+          [...filesOfScan(saved), ...newFiles].filter((uri) => !used.includes(uri)),
+        );
+      }
+    });
+}
+
+export function discardScan(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { files, storage, writeQueue }) =>
+    writeQueue(async () => {
+      await storage.removeItem(SCAN_KEY);
+      dispatch(scanStored(null));
+      await files.remove(files.libraryUri(SCAN_FOLDER)).catch(ignoreFailure);
+    });
+}
+
+function filesOfScan(scan: Scan | null): string[] {
+  return scan?.shots.flatMap(({ page, photoUri }) => (page ? filesOfPage(page) : photoUri)) ?? [];
+}

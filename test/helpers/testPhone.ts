@@ -1,0 +1,117 @@
+import { createHash, randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { createElement, useEffect, useEffectEvent } from 'react';
+
+import { FakeAiClient } from '../../dev/ai/FakeAiClient';
+import { nodeFontFiles } from '../../dev/node/fontFiles';
+import { createNodePhotoConverter } from '../../dev/node/photoConverter';
+import { loadSkia } from '../../dev/node/skia';
+import { openStore } from '../../src/app/core/openStore';
+import type { Services } from '../../src/app/core/services';
+import type { PdfPageProps } from '../../src/device/pdfViews';
+import type { Locale, System } from '../../src/device/system';
+import { createTestCamera } from './testCamera';
+import { TestDisk } from './testDisk';
+import type { TestFile } from './testPhotos';
+import { TestPickers } from './testPickers';
+
+const phones: TestPhone[] = [];
+
+afterEach(() => {
+  for (const { disk } of phones.splice(0)) {
+    disk.killApp();
+    fs.rmSync(disk.root, { recursive: true, force: true, maxRetries: 3 });
+  }
+});
+
+/** A phone for one test, with real files and real Skia. */
+export class TestPhone {
+  readonly disk = new TestDisk();
+  readonly camera = createTestCamera(this.disk);
+  readonly pickers = new TestPickers(this.disk);
+  readonly ai = new FakeAiClient();
+  /** The files handed to the share sheet, and those saved to a folder. */
+  readonly shared: TestFile[] = [];
+  readonly saved: TestFile[] = [];
+  clipboard = '';
+  hasOpenedSettings = false;
+  locale: Locale = { languageTag: 'en-GB', regionCode: 'GB' };
+  /** Null for the real time. */
+  now: Date | null = null;
+  private isOnline = true;
+  private readonly connectionListeners = new Set<(isOnline: boolean) => void>();
+
+  /** `overrides` take the place of the usual stand-ins, and supply those that few tests need. */
+  constructor(readonly overrides: Partial<Services> = {}) {
+    phones.push(this);
+  }
+
+  setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    this.connectionListeners.forEach((listener) => listener(isOnline));
+  }
+
+  /** Starts the app without its screens. Whatever was running is killed, so a second call is a restart. */
+  async launch() {
+    return (await openStore(await this.createServices())).store;
+  }
+
+  /** The services of one launch. */
+  async createServices(): Promise<Services> {
+    const { files, storage } = this.disk.connect();
+    const receive = async (uri: string) => ({
+      name: decodeURIComponent(path.basename(uri)),
+      bytes: await files.read(uri),
+    });
+    return {
+      ai: this.ai,
+      camera: this.camera,
+      files,
+      fontFiles: nodeFontFiles,
+      pdfViews: { Thumbnail: PdfPage, Viewer: PdfPage },
+      photoConverter: createNodePhotoConverter(files),
+      pickers: this.pickers,
+      PictureView: (props) => createElement('View', { testID: 'picture', ...props }),
+      printer: { printToFile: missing('printer') },
+      sharing: {
+        share: async (uri) => void this.shared.push(await receive(uri)),
+        saveToFolder: async (uri) => this.saved.push(await receive(uri)) > 0,
+      },
+      skia: await loadSkia(),
+      storage,
+      system: this.createSystem(),
+      viewShot: { capture: missing('viewShot') },
+      ...this.overrides,
+    };
+  }
+
+  private createSystem(): System {
+    return {
+      appVersion: '1.2.3',
+      now: () => new Date(this.now ?? Date.now()),
+      locale: () => this.locale,
+      newId: () => randomUUID(),
+      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
+      watchConnection: (listener) => {
+        listener(this.isOnline);
+        this.connectionListeners.add(listener);
+        return () => this.connectionListeners.delete(listener);
+      },
+      copyText: async (text) => void (this.clipboard = text),
+      openSettings: async () => void (this.hasOpenedSettings = true),
+      vibrate: () => {},
+      keepAwake: () => () => {},
+    };
+  }
+}
+
+function PdfPage({ uri, pageNumber, onShown }: PdfPageProps) {
+  const announceShown = useEffectEvent(() => onShown?.());
+  useEffect(() => announceShown(), [uri, pageNumber]);
+  return createElement('View', { testID: 'pdf-page', uri, pageNumber });
+}
+
+function missing(service: keyof Services) {
+  return () => Promise.reject(new Error(`Give the TestPhone a ${service} in its overrides.`));
+}
