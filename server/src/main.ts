@@ -1,0 +1,24 @@
+import { buildServer } from './buildServer';
+import { readConfig } from './config';
+import { loadEnvFile } from './envFile';
+
+async function main(): Promise<void> {
+  loadEnvFile();
+  const config = readConfig(process.env);
+  const server = await buildServer(config, { log: process.stdout, ocr: { startsWarm: true } });
+
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => {
+      server.log.info('Stopping once the running requests are answered');
+      void server.close();
+    });
+  }
+
+  await server.listen({ host: config.host, port: config.port });
+  if (!config.model) server.log.warn('No model is set, so only /ocr works');
+}
+
+main().catch((error: unknown) => {
+  console.error(`The server could not start.\n${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+});
