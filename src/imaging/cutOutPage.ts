@@ -10,6 +10,8 @@ import { perspectiveMatrix, WHOLE_QUAD } from './perspective';
 export function cutOutPage(skia: SkiaApi, source: SkImage, geometry: PageGeometry, size: Size): SkImage {
   const { corners, rotation, crop } = geometry;
   return drawImage(skia, size, (canvas) => {
+    // A corner of the paper may lie outside the photo.
+    canvas.clear(skia.Color('white'));
     // A canvas applies its last transform first. Until the final scale, the page is a 1 × 1 square.
     canvas.scale(size.width / crop.w, size.height / crop.h);
     canvas.translate(-crop.x, -crop.y);

@@ -65,3 +65,15 @@ export function showsSamePaper(first: PageGeometry, second: PageGeometry): boole
   );
   return hasSameCrop && JSON.stringify(first.corners) === JSON.stringify(second.corners);
 }
+
+/** Blind to rounding, so a page turned four times is unchanged. */
+export function areSameEdits(first: PageEdits, second: PageEdits): boolean {
+  return fingerprint(first) === fingerprint(second);
+}
+
+/** Parsing puts the keys in one order. */
+function fingerprint(edits: PageEdits): string {
+  return JSON.stringify(pageEditsSchema.parse(edits), (_key, value: unknown) =>
+    typeof value === 'number' ? Math.round(value / ROUNDING_ERROR) : value,
+  );
+}

@@ -71,16 +71,18 @@ export function imageShader(skia: SkiaApi, image: SkImage, size: Size): SkShader
   });
 }
 
-export function fillWithShader(skia: SkiaApi, canvas: SkCanvas, shader: SkShader): void {
+export function fillWithShader(skia: SkiaApi, canvas: SkCanvas, shader: SkShader, size: Size): void {
   withTemporaries((temporary) => {
     const paint = temporary(skia.Paint());
     paint.setShader(shader);
-    canvas.drawPaint(paint);
+    canvas.drawRect({ x: 0, y: 0, ...size }, paint);
   });
 }
 
 export function fillWithImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
-  withTemporaries((temporary) => fillWithShader(skia, canvas, temporary(imageShader(skia, image, size))));
+  withTemporaries((temporary) =>
+    fillWithShader(skia, canvas, temporary(imageShader(skia, image, size)), size),
+  );
 }
 
 export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {

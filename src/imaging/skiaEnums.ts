@@ -1,6 +1,7 @@
 // The package's root installs the native module as it loads. Its enums alone also load in Node.
 export {
   AlphaType,
+  BlendMode,
   ColorType,
   FilterMode,
   ImageFormat,

@@ -1,7 +1,7 @@
-import type { SkImage, SkImageFilter } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../device/drawing';
-import { shrinkToPixels } from '../../lib/geometry';
+import { shrinkToPixels, type Point } from '../../lib/geometry';
 import { withTemporaries } from '../disposal';
 import {
   drawImage,
@@ -15,7 +15,7 @@ import {
   type Pixels,
 } from '../images';
 import { shortSideOf, withShortSide } from '../pageSize';
-import { TileMode } from '../skiaEnums';
+import { BlendMode, TileMode } from '../skiaEnums';
 import { barePaper } from './barePaper';
 import { programShader } from './programShader';
 import { INK_THRESHOLD } from './shaders';
@@ -29,41 +29,59 @@ export type Lighting = {
   dispose(): void;
 };
 
-/** At this size a pixel is about half a millimetre of an A4 sheet. The radii are in these pixels. */
-const SHORT_SIDE = 400;
-const STROKE_RADIUS = 3;
-const INK_RADIUS = 2;
+/** At this size a pixel is two thirds of a millimetre of an A4 sheet. The radii are in these pixels. */
+const SHORT_SIDE = 320;
+const STROKE_RADIUS = 2;
+const INK_RADIUS = 1;
 /** Few enough to walk through in JavaScript. */
 const PAPER_PIXELS = 40_000;
 
 export function measureLighting(skia: SkiaApi, photo: SkImage): Lighting {
   return withTemporaries((temporary) => {
-    const { ImageFilter } = skia;
     const size = withShortSide(sizeOfImage(photo), Math.min(SHORT_SIDE, shortSideOf(sizeOfImage(photo))));
     const small = temporary(resizeImage(skia, photo, size));
 
     // Growing what is light and shrinking it again wipes out the writing, and leaves a shadow's edge in place.
-    const grow = temporary(ImageFilter.MakeDilate(STROKE_RADIUS, STROKE_RADIUS));
-    const wipeWriting = temporary(ImageFilter.MakeErode(STROKE_RADIUS, STROKE_RADIUS, grow));
-    const spreadInk = temporary(ImageFilter.MakeErode(INK_RADIUS, INK_RADIUS));
-    const background = temporary(filterSoftly(skia, small, wipeWriting));
-    const darkest = temporary(filterSoftly(skia, small, spreadInk));
+    const grown = temporary(spread(skia, small, BlendMode.Lighten, STROKE_RADIUS));
+    const wiped = temporary(spread(skia, grown, BlendMode.Darken, STROKE_RADIUS));
+    const background = temporary(soften(skia, wiped));
+    const darkest = temporary(soften(skia, temporary(spread(skia, small, BlendMode.Darken, INK_RADIUS))));
 
     const paper = imageFromPixels(skia, barePaper(coarsePixels(skia, background), coarsePixels(skia, small)));
     const threshold = temporary(
       programShader(skia, INK_THRESHOLD, { images: [background, paper, darkest], size }),
     );
-    const inkThreshold = drawImage(skia, size, (canvas) => fillWithShader(skia, canvas, threshold));
+    const inkThreshold = drawImage(skia, size, (canvas) => fillWithShader(skia, canvas, threshold, size));
     return { paper, inkThreshold, dispose: () => [paper, inkThreshold].forEach((image) => image.dispose()) };
   });
 }
 
-/** The image through a filter and then a slight blur, which hides the filter's square footprint. */
-function filterSoftly(skia: SkiaApi, image: SkImage, filter: SkImageFilter): SkImage {
+/**
+ * Gives each pixel the lightest or darkest colour within `radius`, by blending shifted copies. Skia's own
+ * dilate and erode filters are shader programs, which the CPU runs more slowly.
+ */
+function spread(skia: SkiaApi, image: SkImage, blendMode: BlendMode, radius: number): SkImage {
+  return withTemporaries((temporary) => {
+    const paint = temporary(skia.Paint());
+    paint.setBlendMode(blendMode);
+    const along = (input: SkImage, { x, y }: Point): SkImage =>
+      drawImage(skia, sizeOfImage(input), (canvas) => {
+        canvas.drawImage(input, 0, 0);
+        for (let shift = 1; shift <= radius; shift++) {
+          canvas.drawImage(input, shift * x, shift * y, paint);
+          canvas.drawImage(input, -shift * x, -shift * y, paint);
+        }
+      });
+    return along(temporary(along(image, { x: 1, y: 0 })), { x: 0, y: 1 });
+  });
+}
+
+/** A slight blur, which hides the square footprint of `spread`. */
+function soften(skia: SkiaApi, image: SkImage): SkImage {
   return withTemporaries((temporary) => {
     const paint = temporary(skia.Paint());
     paint.setShader(temporary(imageShader(skia, image, sizeOfImage(image))));
-    paint.setImageFilter(temporary(skia.ImageFilter.MakeBlur(1, 1, TileMode.Decal, filter)));
+    paint.setImageFilter(temporary(skia.ImageFilter.MakeBlur(1, 1, TileMode.Decal)));
     return drawImage(skia, sizeOfImage(image), (canvas) => canvas.drawPaint(paint));
   });
 }

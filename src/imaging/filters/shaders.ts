@@ -2,7 +2,10 @@
 
 const LUMA = 'const half3 LUMA = half3(0.299, 0.587, 0.114);';
 
-/** Dividing by the paper turns it white under any light, and leaves ink and highlighter their colours. */
+/**
+ * Dividing by the paper turns it white under any light. What remains is darkened by its lightest channel, which
+ * deepens pencil and ink without changing their hue, and leaves highlighter as it is.
+ */
 export const HIGH_CONTRAST = `
   uniform shader photo;
   uniform shader paper;
@@ -12,7 +15,8 @@ export const HIGH_CONTRAST = `
   half4 main(float2 point) {
     half3 evened = photo.eval(point).rgb / max(paper.eval(point).rgb, 0.01);
     half3 stretched = saturate((evened - BLACK_POINT) / (WHITE_POINT - BLACK_POINT));
-    return half4(stretched * stretched, 1);
+    half value = max(stretched.r, max(stretched.g, stretched.b));
+    return half4(stretched * value * value, 1);
   }`;
 
 /**
@@ -24,9 +28,9 @@ export const INK_THRESHOLD = `
   uniform shader paper;
   uniform shader darkest;
   ${LUMA}
-  const half DARKEST_TINT = 0.6;
+  const half DARKEST_TINT = 0.7;
   const half FAINTEST_INK = 0.88;
-  const half BOLDNESS = 0.55;
+  const half BOLDNESS = 0.33;
 
   half4 main(float2 point) {
     half light = max(dot(background.eval(point).rgb, LUMA), DARKEST_TINT * dot(paper.eval(point).rgb, LUMA));

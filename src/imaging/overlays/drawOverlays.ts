@@ -5,7 +5,7 @@ import type { FileUri } from '../../device/files';
 import type { Size } from '../../lib/geometry';
 import { withTemporaries } from '../disposal';
 import type { Overlay } from '../edits';
-import { decodeImage, imageShader } from '../images';
+import { decodeImage, fillWithImage } from '../images';
 import type { ImagingTools } from '../tools';
 import { drawText } from './textBox';
 import { loadTypesetter, type Typesetter } from './typesetter';
@@ -47,9 +47,5 @@ export function drawOverlays(
 }
 
 function drawPng(skia: SkiaApi, canvas: SkCanvas, png: Uint8Array, size: Size): void {
-  withTemporaries((temporary) => {
-    const paint = temporary(skia.Paint());
-    paint.setShader(temporary(imageShader(skia, temporary(decodeImage(skia, png)), size)));
-    canvas.drawRect({ x: 0, y: 0, ...size }, paint);
-  });
+  withTemporaries((temporary) => fillWithImage(skia, canvas, temporary(decodeImage(skia, png)), size));
 }
