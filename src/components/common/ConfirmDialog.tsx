@@ -8,7 +8,8 @@ export type Question = {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for news that can only be acknowledged. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 };
 
@@ -26,7 +27,7 @@ export default function ConfirmDialog({
   return (
     <Dialog title={title} message={message} onDismiss={onCancel}>
       <ButtonRow>
-        <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+        {cancelLabel !== null && <Button label={cancelLabel} variant="neutral" onPress={onCancel} />}
         <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
       </ButtonRow>
     </Dialog>

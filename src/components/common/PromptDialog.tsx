@@ -15,6 +15,7 @@ type PromptDialogProps = {
   message?: string;
   label: string;
   initialValue?: string;
+  initialError?: string | null;
   confirmLabel: string;
   inputProps?: Pick<
     TextInputProps,
@@ -31,6 +32,7 @@ export default function PromptDialog({
   message,
   label,
   initialValue = '',
+  initialError = null,
   confirmLabel,
   inputProps,
   onSubmit,
@@ -38,7 +40,7 @@ export default function PromptDialog({
 }: PromptDialogProps): ReactElement {
   const confirm = useConfirm();
   const [text, setText] = useState(initialValue);
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState(initialError);
   const [isBusy, setIsBusy] = useState(false);
 
   async function handleSubmit(): Promise<void> {
