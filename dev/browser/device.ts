@@ -1,6 +1,7 @@
 import type { Device } from '../../src/device/device';
 import { phoneDrawing } from '../../src/device/phone/drawing';
 import { browserCamera } from './camera';
+import { browserDatePicker } from './datePicker';
 import { browserFiles } from './files';
 import { callHelper, HELPER_URL } from './helper';
 import { browserPdfViews } from './pdfViews';
@@ -13,6 +14,7 @@ import { browserViewShot } from './viewShot';
 export const browserDevice: Device = {
   ...phoneDrawing,
   camera: browserCamera,
+  datePicker: browserDatePicker,
   files: browserFiles,
   fontFiles: { locate: async (name) => `${HELPER_URL}/fonts/${name}` },
   pdfViews: browserPdfViews,

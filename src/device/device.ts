@@ -1,4 +1,5 @@
 import type { Camera } from './camera';
+import type { DatePicker } from './datePicker';
 import type { Drawing } from './drawing';
 import type { Files } from './files';
 import type { FontFiles } from './fontFiles';
@@ -14,6 +15,7 @@ import type { ViewShot } from './viewShot';
 /** Everything that the app needs from the phone. */
 export interface Device extends Drawing {
   camera: Camera;
+  datePicker: DatePicker;
   files: Files;
   fontFiles: FontFiles;
   pdfViews: PdfViews;

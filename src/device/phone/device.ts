@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Device } from '../device';
 import { phoneCamera } from './camera';
+import { phoneDatePicker } from './datePicker';
 import { phoneDrawing } from './drawing';
 import { keepFilesOutOfPhoneBackups, phoneFiles } from './files';
 import { phoneFontFiles } from './fontFiles';
@@ -18,6 +19,7 @@ export function createPhoneDevice(): Device {
   return {
     ...phoneDrawing,
     camera: phoneCamera,
+    datePicker: phoneDatePicker,
     files: phoneFiles,
     fontFiles: phoneFontFiles,
     pdfViews: phonePdfViews,
