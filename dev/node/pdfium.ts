@@ -27,7 +27,7 @@ export function readPdf(bytes: Uint8Array): Promise<PageContents[]> {
   );
 }
 
-/** Where a phrase first stands on a page that is not turned, or null. Pages count from 1. */
+/** Where a phrase first stands, in points from the top left of a page that is not turned. */
 export function locatePdfText(bytes: Uint8Array, pageNumber: number, phrase: string): Promise<Rect | null> {
   return withDocument(bytes, (pdfium, document) =>
     withPage(pdfium, document, pageNumber, (page) =>
@@ -35,9 +35,9 @@ export function locatePdfText(bytes: Uint8Array, pageNumber: number, phrase: str
         const start = text.indexOf(phrase);
         if (start < 0) return null;
         const boxes = [start, start + phrase.length - 1].map((index) => boxOf(pdfium, textPage, index));
-        const { width, height } = sizeOf(pdfium, page);
-        const xs = boxes.flatMap(([left, , right]) => [left / width, right / width]);
-        const ys = boxes.flatMap(([, top, , bottom]) => [1 - top / height, 1 - bottom / height]);
+        const { height } = sizeOf(pdfium, page);
+        const xs = boxes.flatMap(([left, right]) => [left, right]);
+        const ys = boxes.flatMap(([, , bottom, top]) => [height - top, height - bottom]);
         const [x, y] = [Math.min(...xs), Math.min(...ys)];
         return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
       }),
@@ -128,11 +128,12 @@ function sizeOf(pdfium: Pdfium, page: number): Size {
   return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
 }
 
-/** A character's left, top, right and bottom edge, in points from the page's bottom left. */
-function boxOf({ pdfium, FPDFText_GetLooseCharBox }: Pdfium, textPage: number, index: number): number[] {
-  const memory = pdfium.wasmExports.malloc(16);
-  FPDFText_GetLooseCharBox(textPage, index, memory);
-  const edges = [0, 4, 8, 12].map((offset) => pdfium.getValue(memory + offset, 'float'));
+/** A character's left, right, bottom and top edge, in points from the page's bottom left. */
+function boxOf({ pdfium, FPDFText_GetCharBox }: Pdfium, textPage: number, index: number): number[] {
+  const memory = pdfium.wasmExports.malloc(32);
+  const [left, right, bottom, top] = [0, 8, 16, 24].map((offset) => memory + offset);
+  FPDFText_GetCharBox(textPage, index, left, right, bottom, top);
+  const edges = [left, right, bottom, top].map((address) => pdfium.getValue(address, 'double'));
   pdfium.wasmExports.free(memory);
   return edges;
 }

@@ -1,3 +1,4 @@
+import { flattenAnnotations, hasPicture } from './annotations';
 import { copyPages } from './copyPages';
 import { createPdf, openPdf, savePdf } from './pdfFile';
 
@@ -11,6 +12,8 @@ export async function openForCutting(bytes: Uint8Array): Promise<CutPage> {
     const single = await createPdf();
     const [page] = copyPages(single, source, [pageNumber - 1]);
     single.addPage(page);
+    // Text readers and the phones' page renderers leave out typed notes and highlights.
+    flattenAnnotations(page, hasPicture);
     return savePdf(single);
   };
 }

@@ -1,5 +1,7 @@
 import { ParseSpeeds, PDFArray, PDFDict, PDFDocument, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 
+export type BuiltPdf = { bytes: Uint8Array; pageCount: number };
+
 /** pdf-lib lets the screen draw after this many objects. Each pause costs a frame, so they are few. */
 const OBJECTS_PER_PAUSE = ParseSpeeds.Fast;
 
