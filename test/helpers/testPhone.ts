@@ -67,6 +67,7 @@ export class TestPhone {
     return {
       ai: this.ai,
       camera: this.camera,
+      datePicker: { kind: 'dialog', ask: missing('datePicker') },
       files,
       fontFiles: nodeFontFiles,
       pdfViews: { Thumbnail: PdfPage, Viewer: PdfPage },

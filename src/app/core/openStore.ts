@@ -1,5 +1,6 @@
 import { ignoreFailure } from '../../lib/errors';
 import { withDeadline } from '../../lib/withDeadline';
+import { discardBackup } from '../backup/discardBackup';
 import { cardsRebuilt } from '../documents/librarySlice';
 import { removeLeftovers } from '../documents/storage/leftovers';
 import { readLibrary } from '../documents/storage/readLibrary';
@@ -24,6 +25,7 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   store.dispatch((_dispatch, _getState, { writeQueue }) => {
     writeQueue(() => removeLeftovers(services, library.strayKeys)).catch(ignoreFailure);
   });
+  store.dispatch(discardBackup()).catch(ignoreFailure);
 
   const stopWatching = services.system.watchConnection((isOnline) => {
     store.dispatch(connectionChanged(isOnline));

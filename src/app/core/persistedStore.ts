@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { createTransform, persistReducer, persistStore, type Storage } from 'redux-persist';
+import { createTransform, persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
 import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { explain } from '../../lib/errors';
@@ -22,55 +22,59 @@ const STORAGE_KEY = 'persisted';
 /** Keeps the stored value small. Every card is rebuilt from its own document at launch. */
 const MAX_PERSISTED_CARDS = 200;
 
-const transforms = [
-  createTransform(
-    (cards: DocumentCard[]) =>
-      cards.slice(0, MAX_PERSISTED_CARDS).map((card) => ({ ...card, reviewTimes: [] })),
-    null,
-    { whitelist: ['library'] },
-  ),
-  createTransform((settings: SettingsState) => ({ ...settings, saveError: null }), null, {
-    whitelist: ['settings'],
-  }),
-];
+const keepLatestCards = createTransform(
+  (cards: DocumentCard[]) =>
+    cards.slice(0, MAX_PERSISTED_CARDS).map((card) => ({ ...card, reviewTimes: [] })),
+  null,
+  { whitelist: ['library'] },
+);
+
+const dropSaveError = createTransform((settings: SettingsState) => ({ ...settings, saveError: null }), null, {
+  whitelist: ['settings'],
+});
+
+const CONFIG = {
+  key: STORAGE_KEY,
+  keyPrefix: '',
+  version: FORMAT_VERSION,
+  whitelist: ['library', 'settings'],
+  transforms: [keepLatestCards, dropSaveError],
+  timeout: 0,
+};
 
 /** A store whose settings and cards redux-persist has restored. Rejects when they cannot be read. */
 export async function createPersistedStore(services: Services): Promise<PersistedStore> {
-  const { storage, allowWrites } = await guardStorage(services.storage);
-  const reducer = persistReducer<RootState>(
-    {
-      key: STORAGE_KEY,
-      keyPrefix: '',
-      version: FORMAT_VERSION,
-      storage,
-      whitelist: ['library', 'settings'],
-      transforms,
-      timeout: 0,
-      writeFailHandler: (error) =>
-        store.dispatch(settingsNotSaved(explain(error, 'Your settings couldn’t be saved.'))),
+  // redux-persist would answer a failed read by writing an empty state over the saved one, so we read for it.
+  const saved = await services.storage.getItem(STORAGE_KEY);
+  let canWrite = false;
+
+  const storage: Storage = {
+    getItem: async () => saved,
+    removeItem: (key: string) => services.storage.removeItem(key),
+    async setItem(key: string, value: string) {
+      try {
+        if (canWrite) await services.storage.setItem(key, value);
+      } catch (error) {
+        store.dispatch(settingsNotSaved(explain(error, 'Your settings couldn’t be saved.')));
+      }
     },
-    rootReducer,
-  );
+  };
+  const reducer = persistReducer<RootState>({ ...CONFIG, storage }, rootReducer);
   const store: AppStore = createStore(services, reducer as Reducer);
-  return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve({ store, allowWrites, stop }));
-    async function stop(): Promise<void> {
+  const persistor = await rehydrate(store);
+
+  return {
+    store,
+    allowWrites: () => (canWrite = true),
+    async stop() {
       persistor.pause();
       await persistor.flush();
-    }
-  });
+    },
+  };
 }
 
-/** After a failed read, redux-persist would write an empty state over the saved one. So we read for it. */
-async function guardStorage(real: KeyValueStorage): Promise<{ storage: Storage; allowWrites: () => void }> {
-  const saved = await real.getItem(STORAGE_KEY);
-  let canWrite = false;
-  return {
-    storage: {
-      getItem: async () => saved,
-      setItem: async (key: string, value: string) => canWrite && real.setItem(key, value),
-      removeItem: (key: string) => real.removeItem(key),
-    },
-    allowWrites: () => (canWrite = true),
-  };
+function rehydrate(store: AppStore): Promise<Persistor> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
 }

@@ -13,7 +13,7 @@ import { documentLoaded } from './openDocumentsSlice';
 import { pdfRecords, workingUriOf } from './pdfPages';
 import type { Document } from './records';
 import { readParts } from './storage/head';
-import { addressesOf } from './storage/keys';
+import { addressesOf, headKey } from './storage/keys';
 import { partKeysOfDocument } from './storage/leftovers';
 import { joinParts } from './storage/readDocument';
 import { writeDocument } from './storage/writeDocument';
@@ -37,6 +37,8 @@ export function rescueDocument(id: string): AppThunk<Promise<void>> {
         pdfs: readable.pdfs.length === 0 ? pdfs.pdfs : readable.pdfs,
       };
       await removeExports(services.files, id);
+      // Parts without any head would pass for a deletion, if the app were killed before the head is written.
+      await services.storage.setItem(headKey(id), 'rescuing');
       await writeDocument(services.storage, null, rescued);
       dispatch(documentLoaded(rescued));
     });
