@@ -10,7 +10,7 @@ export const LOW_OCR_CONFIDENCE = 0.7;
 /** Stands in the text for a real line that could not be read. */
 export const UNREADABLE_MARK = '[unreadable]';
 
-const ocrOptionsSchema = z.object({
+export const ocrOptionsSchema = z.object({
   /** A hint that saves time, such as the language of the page before. A page in another one is still read. */
   language: ocrLanguageSchema.optional(),
   /** Reads a PDF page's picture even when its text layer is sound. */

@@ -1,0 +1,54 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export const widthOf = (box: Box): number => box.right - box.left;
+export const heightOf = (box: Box): number => box.bottom - box.top;
+export const centreX = (box: Box): number => (box.left + box.right) / 2;
+export const centreY = (box: Box): number => (box.top + box.bottom) / 2;
+
+/** The width that two boxes share. A gap between them is negative. */
+export const overlapX = (a: Box, b: Box): number => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+/** The height that two boxes share. A gap between them is negative. */
+export const overlapY = (a: Box, b: Box): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+
+export function enclose(boxes: Box[]): Box {
+  const whole = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const box of boxes) {
+    whole.left = Math.min(whole.left, box.left);
+    whole.top = Math.min(whole.top, box.top);
+    whole.right = Math.max(whole.right, box.right);
+    whole.bottom = Math.max(whole.bottom, box.bottom);
+  }
+  return whole;
+}
+
+export function enclosePoints(points: Point[]): Box {
+  return enclose(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
+}
+
+/** Clockwise about the origin, in radians. */
+export function rotate({ x, y }: Point, angle: number): Point {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
+}
+
+/** Swaps left and right, about the origin. */
+export function mirror<Item extends Box>(box: Item): Item {
+  return { ...box, left: -box.right, right: -box.left };
+}
+
+/** Swaps top and bottom, about the origin. */
+export function flip<Item extends Box>(box: Item): Item {
+  return { ...box, top: -box.bottom, bottom: -box.top };
+}

@@ -1,0 +1,122 @@
+import type { OcrReply } from '@dogear/contract';
+
+import { enclose, mirror, overlapX, overlapY, type Box } from '../box';
+import { joinIntoParagraphs, type TextLine } from '../layout/paragraphs';
+import { median } from '../numbers';
+import { guessLanguage } from '../recognition/languages';
+import { nearestTurn, toReplyBox, type Turn } from '../turn';
+import { readOutputs, toFractions, WHOLE_PAGE, type PdfPage } from './pdfPage';
+
+export interface TextLayer {
+  /** In the file's own order, with boxes in fractions of the page as it is shown. */
+  lines: TextLine[];
+  turn: Turn;
+}
+
+interface Character extends Box {
+  text: string;
+  angle: number;
+  /** A space or line break that PDFium inferred from a gap. */
+  isInferred: boolean;
+}
+
+const UNKNOWN = '\ufffd';
+const LAST_CODE_POINT = 0x10ffff;
+/** Ligatures and Arabic presentation forms. Normalising everything would turn x² into x2. */
+const GLYPH_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
+const HYPHENATED_WORD = /(?<=\p{Ll})-\n(\p{Ll}\S*) ?/gu;
+
+function readCharacter(page: PdfPage, textPage: number, index: number): Character {
+  const { api } = page;
+  const code = api.FPDFText_GetUnicode(textPage, index);
+  const text = code > 0 && code <= LAST_CODE_POINT ? String.fromCodePoint(code) : UNKNOWN;
+  // A PDF's y axis points up, so its top is the larger number.
+  const [left, bottom, right, top] = readOutputs(page, 'float', 4, (rect) =>
+    api.FPDFText_GetLooseCharBox(textPage, index, rect),
+  );
+  return {
+    // PDFium swallows the line break after a hyphen.
+    text: api.FPDFText_IsHyphen(textPage, index) === 1 ? '-\n' : text,
+    angle: api.FPDFText_GetCharAngle(textPage, index),
+    isInferred: api.FPDFText_IsGenerated(textPage, index) === 1,
+    left,
+    top,
+    right,
+    bottom,
+  };
+}
+
+function readCharacters(page: PdfPage): Character[] {
+  const textPage = page.api.FPDFText_LoadPage(page.handle);
+  const length = page.api.FPDFText_CountChars(textPage);
+  const characters = Array.from({ length }, (_, index) => readCharacter(page, textPage, index));
+  page.api.FPDFText_ClosePage(textPage);
+  return characters;
+}
+
+function splitIntoLines(characters: Character[]): Character[][] {
+  const lines: Character[][] = [[]];
+  for (const character of characters) {
+    lines[lines.length - 1].push(character);
+    if (character.text.endsWith('\n')) lines.push([]);
+  }
+  return lines;
+}
+
+/** PDFium takes the room of a Devanagari vowel sign for a space. A line that has real spaces needs no others. */
+function withoutFalseSpaces(line: Character[]): Character[] {
+  const isDevanagari = line.some(({ text }) => /\p{Script=Devanagari}/u.test(text));
+  const hasRealSpaces = line.some(({ text, isInferred }) => text === ' ' && !isInferred);
+  return isDevanagari && hasRealSpaces ? line.filter(({ isInferred }) => !isInferred) : line;
+}
+
+function spell(line: Character[]): string {
+  return (
+    withoutFalseSpaces(line)
+      .map(({ text }) => text)
+      .join('')
+      .replace(GLYPH_FORMS, (forms) => forms.normalize('NFKC'))
+      .replace(/\s+/g, ' ')
+      .replace(/\p{Cc}/gu, UNKNOWN)
+      // Word and PowerPoint draw their bullets with symbol fonts.
+      .replace(/^ ?\p{Co}(?!\p{Co})/u, '•')
+      .normalize('NFC')
+      .trim()
+  );
+}
+
+const isPrinted = ({ text }: Character): boolean => text.trim() !== '';
+
+export function readTextLayer(page: PdfPage): TextLayer {
+  const characters = readCharacters(page);
+  const lines = splitIntoLines(characters)
+    .filter((line) => line.some(isPrinted))
+    .map((line) => ({ ...toFractions(page, enclose(line.filter(isPrinted))), text: spell(line) }))
+    .filter((line) => overlapX(line, WHOLE_PAGE) > 0 && overlapY(line, WHOLE_PAGE) > 0);
+  if (lines.length === 0) return { lines, turn: 0 };
+
+  const pageAngle = (page.api.FPDFPage_GetRotation(page.handle) * Math.PI) / 2;
+  const textAngle = median(characters.filter(isPrinted).map(({ angle }) => angle));
+  return { lines, turn: nearestTurn(-pageAngle - textAngle) };
+}
+
+export function toReading(page: PdfPage, { lines: layerLines, turn }: TextLayer): OcrReply {
+  const lines = layerLines.map((line) => ({ text: line.text, box: toReplyBox(line, turn) }));
+  const language = guessLanguage(lines.map(({ text }) => text).join(' '));
+  const [width, height] = turn % 180 === 0 ? [page.width, page.height] : [page.height, page.width];
+  const inPoints = lines.map(({ text, box: { x, y, w, h } }) => ({
+    text,
+    left: x * width,
+    top: y * height,
+    right: (x + w) * width,
+    bottom: (y + h) * height,
+  }));
+  const text = joinIntoParagraphs(language === 'ar' ? inPoints.map(mirror) : inPoints);
+  return {
+    text: text.replace(HYPHENATED_WORD, (match, rest) => (match.endsWith(' ') ? `${rest}\n` : rest)),
+    language,
+    confidence: 1,
+    turn,
+    lines,
+  };
+}

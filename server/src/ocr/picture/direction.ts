@@ -1,0 +1,117 @@
+import type { Point } from '../box';
+import { best, median, steps, sum, weightedMedian } from '../numbers';
+import type { GreyImage } from './greyImage';
+import type { Print } from './print';
+
+/** How the lines slope at one spot of the photo, against the page's main direction. */
+export interface Tilt extends Point {
+  slope: number;
+  weight: number;
+}
+
+export interface Direction {
+  /** Of the lines, clockwise from level, in radians. The writing may still be upside down. */
+  angle: number;
+  tilts: Tilt[];
+  /** The distance between tilts, in pixels. */
+  spacing: number;
+}
+
+/** A round area of the photo, with its ink measured from the centre. */
+interface Patch extends Point {
+  ink: Point[];
+}
+
+const DEGREE = Math.PI / 180;
+const MAIN_ANGLES = steps(-45, 132, 3).map((degrees) => degrees * DEGREE);
+const TILT_ANGLES = steps(-21, 21, 0.75).map((degrees) => degrees * DEGREE);
+/** In letters: a patch holds a few words of a few lines. */
+const PATCH_RADIUS = 8;
+const SAMPLES_PER_LETTER_SIDE = 4;
+const BINS_PER_RADIUS = 32;
+const FEWEST_SAMPLES = 60;
+/** A tilt whose slope is further than this from its neighbours' has measured a picture or a stain. */
+const WILDEST_SLOPE = 0.1;
+
+function sampleInk({ width, pixels }: GreyImage, print: Print): Point[] {
+  const share = Math.min(1, (SAMPLES_PER_LETTER_SIDE / print.size) ** 2);
+  const samples: Point[] = [];
+  let owed = 0;
+  for (const letter of print.letters) {
+    for (let y = letter.top; y < letter.bottom; y++) {
+      for (let x = letter.left; x < letter.right; x++) {
+        if (pixels[y * width + x] > 0) owed += share;
+        if (owed < 1) continue;
+        samples.push({ x, y });
+        owed--;
+      }
+    }
+  }
+  return samples;
+}
+
+/** Overlapping patches, one radius apart. Their ink is in radii. */
+function cutIntoPatches(samples: Point[], radius: number): Patch[] {
+  const patches = new Map<number, Patch>();
+  for (const sample of samples) {
+    const x = sample.x / radius;
+    const y = sample.y / radius;
+    for (let row = Math.floor(y); row <= y + 1; row++) {
+      for (let column = Math.floor(x); column <= x + 1; column++) {
+        if ((x - column) ** 2 + (y - row) ** 2 >= 1) continue;
+        const key = row * 0x10000 + column;
+        const patch = patches.get(key) ?? { x: column * radius, y: row * radius, ink: [] };
+        patch.ink.push({ x: x - column, y: y - row });
+        patches.set(key, patch);
+      }
+    }
+  }
+  return [...patches.values()];
+}
+
+const bins = new Float64Array(2 * BINS_PER_RADIUS + 2);
+
+/** Seen along its lines, ink piles up in a few bins. Seen from any other angle, it spreads evenly. */
+function piling({ ink }: Patch, angle: number): number {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  bins.fill(0);
+  for (const { x, y } of ink) {
+    const position = (y * cos - x * sin + 1) * BINS_PER_RADIUS;
+    const bin = Math.floor(position);
+    bins[bin] += bin + 1 - position;
+    bins[bin + 1] += position - bin;
+  }
+  let squares = 0;
+  for (let bin = 0; bin < bins.length; bin++) squares += bins[bin] * bins[bin];
+  return squares / ink.length;
+}
+
+function measureTilt(patch: Patch, mainAngle: number, radius: number): Tilt {
+  const scores = TILT_ANGLES.map((angle) => piling(patch, mainAngle + angle));
+  const peak = Math.max(...scores);
+  return {
+    x: patch.x + (radius * sum(patch.ink.map(({ x }) => x))) / patch.ink.length,
+    y: patch.y + (radius * sum(patch.ink.map(({ y }) => y))) / patch.ink.length,
+    slope: Math.tan(TILT_ANGLES[scores.indexOf(peak)]),
+    weight: Math.min(0.6, peak / median(scores) - 1) ** 2 * patch.ink.length ** 2,
+  };
+}
+
+function agreesWithNeighbours(tilt: Tilt, tilts: Tilt[], reach: number): boolean {
+  const near = tilts.filter(({ x, y }) => Math.abs(x - tilt.x) < reach && Math.abs(y - tilt.y) < reach);
+  return (
+    Math.abs(tilt.slope - weightedMedian(near.map(({ slope, weight }) => [slope, weight]))) < WILDEST_SLOPE
+  );
+}
+
+/** Which way the lines run, on the page as a whole and from spot to spot. It works for any script. */
+export function findDirection(ink: GreyImage, print: Print): Direction {
+  const spacing = PATCH_RADIUS * print.size;
+  const patches = cutIntoPatches(sampleInk(ink, print), spacing);
+  const angle = best(MAIN_ANGLES, (candidate) => sum(patches.map((patch) => piling(patch, candidate))));
+  const tilts = patches
+    .filter((patch) => patch.ink.length >= FEWEST_SAMPLES)
+    .map((patch) => measureTilt(patch, angle, spacing));
+  return { angle, spacing, tilts: tilts.filter((tilt) => agreesWithNeighbours(tilt, tilts, 1.5 * spacing)) };
+}
