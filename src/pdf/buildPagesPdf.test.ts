@@ -6,7 +6,7 @@ import { buildPdf, inkBounds, largestOffset, pageTextsOf } from '../../test/help
 import { setUpPrintJob } from '../../test/helpers/printJobs';
 import { rotateRect } from '../lib/geometry';
 import { buildPagesPdf } from './buildPagesPdf';
-import { PRINT_DEADLINE_MS } from './print/printHtml';
+import { PRINT_DEADLINE } from './print/printHtml';
 import { batchImages } from './print/printImages';
 
 const job = setUpPrintJob();
@@ -128,7 +128,7 @@ describe('a faulty print', () => {
   test('ends with a message when it hangs', async () => {
     const page = await redImage();
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-    const hanging = printingWith(() => new Promise(() => jest.advanceTimersByTime(PRINT_DEADLINE_MS)));
+    const hanging = printingWith(() => new Promise(() => jest.advanceTimersByTime(PRINT_DEADLINE.ms)));
 
     await expect(buildPagesPdf(hanging, [page])).rejects.toThrow('stopped responding');
   });

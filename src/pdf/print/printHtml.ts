@@ -1,13 +1,13 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import { ExplainedError } from '../../lib/errors';
 import type { Size } from '../../lib/geometry';
 import { unlessAborted } from '../../lib/wait';
+import { withDeadline } from '../../lib/withDeadline';
 import { dictAt, openPdf } from '../pdfFile';
 import { stopIfCancelled, type PrintJob } from './printJob';
 
 /** Neither phone reports the death of its print engine. A batch takes seconds. */
-export const PRINT_DEADLINE_MS = 60_000;
+export const PRINT_DEADLINE = { ms: 60_000, message: 'Your phone stopped responding while it made the PDF.' };
 
 /**
  * Prints without margins, since the phones take them in different ways. Only percentages of the sheet's
@@ -15,17 +15,8 @@ export const PRINT_DEADLINE_MS = 60_000;
  */
 export async function printHtml(job: PrintJob, css: string, body: string, sheet: Size): Promise<PDFDocument> {
   stopIfCancelled(job);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const deadline = new Promise<never>((_resolve, reject) => {
-    const failure = new ExplainedError('Your phone stopped responding while it made the PDF.');
-    timer = setTimeout(() => reject(failure), PRINT_DEADLINE_MS);
-  });
-  try {
-    const printing = printToBytes(job, wrapHtml(css, body), sheet);
-    return await openPdf(await unlessAborted(Promise.race([printing, deadline]), job.signal));
-  } finally {
-    clearTimeout(timer);
-  }
+  const printing = unlessAborted(printToBytes(job, wrapHtml(css, body), sheet), job.signal);
+  return openPdf(await withDeadline(printing, PRINT_DEADLINE));
 }
 
 /** The indexes of the printed pages that use a font, or an image. A blank page uses neither. */
