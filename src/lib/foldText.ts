@@ -57,16 +57,3 @@ export function foldText(text: string): string {
     .replace(HYPHEN, '')
     .replace(ODD_SPACING, ' ');
 }
-
-/** Where in `text` the character at `foldedOffset` of its folded form comes from. */
-export function unfoldOffset(text: string, foldedOffset: number): number {
-  // A binary search for the longest beginning of the text that folds to no more than the offset.
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldText(text.slice(0, middle)).length <= foldedOffset) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}

@@ -1,78 +1,47 @@
-import { diffArrays } from 'diff';
+import { pairWords } from './pairWords';
+import { rangesOf, wordsOf } from './words';
+import type { MarkedText, Word } from './words';
 
-import { markRanges } from './markedText';
-import type { MarkedText, TextRange } from './markedText';
+/** The same few sentences in both versions of a text. */
+export type Passage = { original: MarkedText; improved: MarkedText };
 
-type Word = TextRange & { text: string; index: number };
-type Pair = [original: Word, improved: Word];
+/** Short enough that both versions of a passage usually fit on a phone's screen together. */
+const MIN_PASSAGE_WORDS = 15;
+const MAX_PASSAGE_WORDS = 60;
+const SENTENCE_END = /[.!?؟।]$/;
 
-/** A diff's time grows with the square of its edits. A passage that needs more is marked as a whole. */
-const MAX_EDITS = 200;
-
-/** Marks the words that one text has and the other lacks. Spacing and line breaks are not changes. */
-export function markChanges(
-  original: string,
-  improved: string,
-): { original: MarkedText; improved: MarkedText } {
+/**
+ * Cuts both versions into matching passages, and marks the words that one has and the other lacks. Spacing and
+ * line breaks are not marked.
+ */
+export function markChanges(original: string, improved: string): Passage[] {
   const originalWords = wordsOf(original);
   const improvedWords = wordsOf(improved);
-  const kept = new Set(pairByLandmarks(originalWords, improvedWords).flat());
-  const isChanged = (word: Word): boolean => !kept.has(word);
-  return {
-    original: markRanges(original, originalWords.filter(isChanged)),
-    improved: markRanges(improved, improvedWords.filter(isChanged)),
-  };
-}
+  const pairs = pairWords(originalWords, improvedWords);
+  const kept = new Set(pairs.flat());
 
-function wordsOf(text: string): Word[] {
-  return Array.from(text.matchAll(/\S+/g), (match, index) => ({
-    text: match[0],
-    start: match.index,
-    end: match.index + match[0].length,
-    index,
-  }));
-}
-
-/** Pairs the words that occur once in each text first, which leaves only short passages between to diff. */
-function pairByLandmarks(original: Word[], improved: Word[]): Pair[] {
-  const originalCounts = countWords(original);
-  const improvedCounts = countWords(improved);
-  const isLandmark = ({ text }: Word): boolean =>
-    originalCounts.get(text) === 1 && improvedCounts.get(text) === 1;
-
-  const pairs: Pair[][] = [];
-  let originalStart = 0;
-  let improvedStart = 0;
-  for (const landmark of pairEqualWords(original.filter(isLandmark), improved.filter(isLandmark))) {
-    const [{ index: originalEnd }, { index: improvedEnd }] = landmark;
-    const between = pairEqualWords(
-      original.slice(originalStart, originalEnd),
-      improved.slice(improvedStart, improvedEnd),
-    );
-    pairs.push(between, [landmark]);
-    originalStart = originalEnd + 1;
-    improvedStart = improvedEnd + 1;
+  const starts = [{ original: 0, improved: 0 }];
+  for (const [originalWord, improvedWord] of pairs.slice(0, -1)) {
+    const wordCount = improvedWord.index + 1 - starts[starts.length - 1].improved;
+    if (wordCount >= (SENTENCE_END.test(improvedWord.text) ? MIN_PASSAGE_WORDS : MAX_PASSAGE_WORDS)) {
+      starts.push({ original: originalWord.index + 1, improved: improvedWord.index + 1 });
+    }
   }
-  pairs.push(pairEqualWords(original.slice(originalStart), improved.slice(improvedStart)));
-  return pairs.flat();
-}
 
-function pairEqualWords(original: Word[], improved: Word[]): Pair[] {
-  const changes = diffArrays(original, improved, {
-    comparator: (first, second) => first.text === second.text,
-    maxEditLength: MAX_EDITS,
+  return starts.map((start, index) => {
+    const end = starts.at(index + 1);
+    return {
+      original: markUnkept(original, originalWords.slice(start.original, end?.original), kept),
+      improved: markUnkept(improved, improvedWords.slice(start.improved, end?.improved), kept),
+    };
   });
-  const pairs: Pair[] = [];
-  let position = 0;
-  for (const { added, removed, value } of changes ?? []) {
-    if (!added && !removed) value.forEach((word, step) => pairs.push([original[position + step], word]));
-    if (!added) position += value.length;
-  }
-  return pairs;
 }
 
-function countWords(words: Word[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { text } of words) counts.set(text, (counts.get(text) ?? 0) + 1);
-  return counts;
+function markUnkept(wholeText: string, words: Word[], kept: Set<Word>): MarkedText {
+  const offset = words.at(0)?.start ?? 0;
+  const changes = rangesOf(words.filter((word) => !kept.has(word)));
+  return {
+    text: wholeText.slice(offset, words.at(-1)?.end ?? 0),
+    marks: changes.map(({ start, end }) => ({ start: start - offset, end: end - offset })),
+  };
 }

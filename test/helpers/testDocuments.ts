@@ -50,6 +50,7 @@ export function pageText(rawText: string, fields: Partial<PageText> = {}): PageT
     improvedText: null,
     proposal: null,
     isEdited: false,
+    revision: 1,
     error: null,
     updatedAt: '2027-01-07T10:00:00.000Z',
     reading: { geometry, language: 'en', confidence: 0.95, turn: 0, lines: [] },

@@ -4,6 +4,11 @@ import type { AppThunk } from '../core/store';
 import { isActive, jobAdded, jobSchema } from './jobsSlice';
 
 const ACTIVE_JOBS_KEY = 'activeJobs';
+const CUT_OFF = {
+  status: 'failed',
+  error: 'Dogear was closed before this finished.',
+  finishedSteps: 0,
+} as const;
 
 /** Stores which jobs are active, so that the next launch knows which were cut off. */
 export function noteActiveJobs(): AppThunk<Promise<void>> {
@@ -24,7 +29,7 @@ export function restoreJobs(): AppThunk<Promise<void>> {
     try {
       const note = (await storage.getItem(ACTIVE_JOBS_KEY)) ?? '[]';
       for (const job of z.array(jobSchema).parse(JSON.parse(note))) {
-        dispatch(jobAdded({ ...job, status: 'failed', error: 'Dogear was closed before this finished.' }));
+        dispatch(jobAdded({ ...job, ...CUT_OFF }));
       }
     } catch {
       // An unreadable note must not keep the library from opening.

@@ -14,7 +14,10 @@ export const pageTextSchema = z.object({
   /** Improved text that waits for Accept or Discard. */
   proposal: z.string().nullable(),
   isEdited: z.boolean(),
+  /** Why the last attempt to read the page failed. */
   error: z.string().nullable(),
+  /** Counts the changes of the shown text, so that a late reply can tell that it is no longer wanted. */
+  revision: z.int().default(0),
   updatedAt: z.string(),
   reading: readingSchema.nullable(),
 });
@@ -22,4 +25,17 @@ export type PageText = z.infer<typeof pageTextSchema>;
 
 export function shownText(text: PageText | undefined): string {
   return text?.improvedText ?? text?.rawText ?? '';
+}
+
+export function hasWords(text: PageText | undefined): boolean {
+  return /\S/.test(shownText(text));
+}
+
+export function hasProposal(text: PageText | undefined): text is PageText & { proposal: string } {
+  return typeof text?.proposal === 'string';
+}
+
+/** Whether reading the page again would replace something that reading cannot bring back. */
+export function hasOwnWork(text: PageText | undefined): boolean {
+  return text !== undefined && (text.isEdited || text.improvedText !== null || hasProposal(text));
 }
