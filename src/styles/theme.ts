@@ -18,6 +18,8 @@ export const colors = {
   badge: '#4F46E5',
   /** Too pale for text: outlines and illustrations only. */
   accent: '#5E82FF',
+  /** The folded corner of the mark. */
+  fold: '#FFC83D',
   danger: '#D90054',
   dangerTint: '#FFF1F4',
   success: '#166534',
@@ -49,6 +51,7 @@ export const durations = { fade: 150, slide: 240 } as const;
 
 export const shadows = {
   raised: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.08)' },
+  floating: { boxShadow: '0 4px 14px rgba(17, 24, 39, 0.25)' },
   faint: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.05)' },
 } as const;
 
@@ -70,6 +73,13 @@ export const textStyles = {
 } as const satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** What the user types. It has no line height, which on iOS would push a single line off centre. */
+export const inputText = {
+  fontFamily: textStyles.reading.fontFamily,
+  fontSize: textStyles.reading.fontSize,
+  color: colors.text,
+} as const;
 
 type ScriptFaces = { regular: FontName; bold: FontName; lineHeightRatio: number };
 

@@ -13,6 +13,8 @@ type IconButtonProps = {
   onPress: () => void;
   tone?: Tone;
   fill?: string;
+  /** A smaller icon, in a target of the same size. */
+  isSmall?: boolean;
   isDisabled?: boolean;
 };
 
@@ -22,6 +24,7 @@ export default function IconButton({
   onPress,
   tone = 'text',
   fill = colors.transparent,
+  isSmall = false,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
@@ -31,7 +34,7 @@ export default function IconButton({
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: fill }, isDisabled && styles.disabled]}
     >
-      <Icon size={sizes.icon} color={colors[tone]} />
+      <Icon size={isSmall ? sizes.smallIcon : sizes.icon} color={colors[tone]} />
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import { textDirection } from '../../lib/textDirection';
-import { colors, radii, sizes, spacing, textStyles } from '../../styles/theme';
+import { colors, inputText, radii, sizes, spacing, textStyles } from '../../styles/theme';
 import Text, { MAX_FONT_SCALE } from './Text';
 
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
@@ -81,19 +81,14 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  // No line height: iOS would push a single line of text off centre.
   input: {
+    ...inputText,
     minHeight: sizes.button,
     padding: spacing.md,
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.divider,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: colors.field,
-    color: colors.text,
-    fontFamily: textStyles.reading.fontFamily,
-    fontSize: textStyles.reading.fontSize,
   },
   multiline: {
     flexGrow: 1,

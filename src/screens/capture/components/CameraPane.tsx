@@ -1,0 +1,86 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useState, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../../app/core/services';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import EmptyState from '../../../components/common/EmptyState';
+import ErrorState from '../../../components/common/ErrorState';
+import { useAction } from '../../../components/common/hooks/useAction';
+import type { Shutter } from '../../../device/camera';
+import { spacing } from '../../../styles/theme';
+import { useCameraPermission } from '../hooks/useCameraPermission';
+
+type CameraPaneProps = {
+  shutter: Ref<Shutter>;
+  isTorchOn: boolean;
+  onReadyChange: (isReady: boolean) => void;
+  onGallery: () => void;
+};
+
+/** The live picture, or why there is none and what to do about it. */
+export default function CameraPane({
+  shutter,
+  isTorchOn,
+  onReadyChange,
+  onGallery,
+}: CameraPaneProps): ReactElement {
+  const { camera, system } = useServices();
+  const permission = useCameraPermission();
+  const [hasFailed, setHasFailed] = useState(false);
+  const openSettings = useAction(() => system.openSettings());
+
+  function handleFailure(): void {
+    setHasFailed(true);
+    onReadyChange(false);
+  }
+
+  if (permission !== 'denied' && !hasFailed) {
+    return (
+      <View style={styles.pane}>
+        {permission === 'granted' && (
+          <camera.Viewfinder
+            ref={shutter}
+            isTorchOn={isTorchOn}
+            onReady={() => onReadyChange(true)}
+            onFailure={handleFailure}
+          />
+        )}
+      </View>
+    );
+  }
+
+  const galleryButton = <Button label="Choose from Gallery" variant="secondary" onPress={onGallery} />;
+  return (
+    <ScrollView style={styles.fill} contentContainerStyle={styles.problem}>
+      <Card isRaised style={styles.card}>
+        {hasFailed ? (
+          <ErrorState
+            title="The camera didn’t start"
+            message="Another app may be using it."
+            onRetry={() => setHasFailed(false)}
+          >
+            {galleryButton}
+          </ErrorState>
+        ) : (
+          <EmptyState
+            icon={CameraOff}
+            title="Camera access is off"
+            message="Dogear needs the camera to photograph your pages. Allow it in your phone’s settings."
+          >
+            <Button label="Open settings" onPress={openSettings.run} />
+            {galleryButton}
+          </EmptyState>
+        )}
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  problem: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
+  card: { padding: spacing.sm },
+});

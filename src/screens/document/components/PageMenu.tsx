@@ -1,0 +1,59 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactElement } from 'react';
+
+import { useAppDispatch } from '../../../app/core/hooks';
+import { movePage } from '../../../app/documents/organise';
+import type { Document, Page } from '../../../app/documents/records';
+import ActionSheet from '../../../components/common/ActionSheet';
+import { useToast } from '../../../components/common/hooks/useToast';
+import PromptDialog from '../../../components/common/PromptDialog';
+import { usePageActions } from '../../../components/documents/usePageActions';
+import { indexOfTypedPosition } from '../logic/typedPosition';
+
+type PageMenuProps = {
+  document: Document;
+  /** Null while the menu is closed. */
+  page: Page | null;
+  onClose: () => void;
+};
+
+export default function PageMenu({ document, page, onClose }: PageMenuProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { editAction, deleteAction } = usePageActions(document);
+  const [moved, setMoved] = useState<Page | null>(null);
+  const pageCount = document.pages.length;
+  const numberOf = ({ id }: Page): number => document.pages.findIndex((other) => other.id === id) + 1;
+
+  async function handleMove(pageId: string, typedPosition: string): Promise<void> {
+    const toIndex = indexOfTypedPosition(typedPosition, pageCount);
+    await dispatch(movePage(document.id, pageId, toIndex));
+    showToast(`Moved to position ${toIndex + 1}`);
+  }
+
+  return (
+    <>
+      {page && (
+        <ActionSheet
+          title={`Page ${numberOf(page)}`}
+          actions={[
+            editAction(page),
+            pageCount > 1 && { label: 'Move to', icon: ArrowUpDown, onPress: () => setMoved(page) },
+            deleteAction(page),
+          ]}
+          onClose={onClose}
+        />
+      )}
+      {moved && (
+        <PromptDialog
+          title={`Move page ${numberOf(moved)}`}
+          label={`New position, from 1 to ${pageCount}`}
+          confirmLabel="Move"
+          inputProps={{ inputMode: 'numeric' }}
+          onSubmit={(typed) => handleMove(moved.id, typed)}
+          onClose={() => setMoved(null)}
+        />
+      )}
+    </>
+  );
+}

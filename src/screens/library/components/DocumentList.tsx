@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppSelector } from '../../../app/core/hooks';
+import type { DocumentCard } from '../../../app/documents/cards';
+import { selectCards } from '../../../app/documents/librarySlice';
+import Button from '../../../components/common/Button';
+import EmptyState from '../../../components/common/EmptyState';
+import DocumentMenu from '../../../components/documents/DocumentMenu';
+import { countOf } from '../../../lib/amounts';
+import { useAppNavigation } from '../../../navigation/routes';
+import { shadows, sizes, spacing } from '../../../styles/theme';
+import { filterByTitle, sortCards, type SortOrder } from '../logic/arrangeCards';
+import LibraryCard from './LibraryCard';
+import ListControls from './ListControls';
+import ReviewCard from './ReviewCard';
+import UnfinishedScanCard from './UnfinishedScanCard';
+
+type DocumentListProps = { onNew: () => void };
+
+export default function DocumentList({ onNew }: DocumentListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const buttonBottom = useSafeAreaInsets().bottom + spacing.gutter;
+  const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<SortOrder>('date');
+  const [menuCard, setMenuCard] = useState<DocumentCard | null>(null);
+  const cards = useAppSelector(selectCards);
+  const deferredQuery = useDeferredValue(query);
+  const rows = useMemo(
+    () => filterByTitle(sortCards(cards, order), deferredQuery),
+    [cards, order, deferredQuery],
+  );
+  const hasQuery = query.trim() !== '';
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        data={rows}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item: card }) => (
+          <View style={styles.row}>
+            <LibraryCard
+              card={card}
+              onOpen={() => navigation.navigate('Document', { documentId: card.id })}
+              onOpenMenu={() => setMenuCard(card)}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ListControls
+              query={query}
+              order={order}
+              status={countOf(rows.length, hasQuery ? 'result' : 'document')}
+              onQueryChange={setQuery}
+              onOrderChange={setOrder}
+            />
+            {!hasQuery && <UnfinishedScanCard />}
+            {!hasQuery && <ReviewCard />}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No matches"
+            message="Search looks in titles and extracted text. Try fewer or different words."
+          />
+        }
+        // By default the list holds its place, which would hide a new or re-sorted card above the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: buttonBottom + sizes.button }}
+      />
+      {!hasQuery && (
+        <Button
+          label="New"
+          icon={Plus}
+          onPress={onNew}
+          style={[styles.newButton, { bottom: buttonBottom }]}
+        />
+      )}
+      <DocumentMenu document={menuCard} onClose={() => setMenuCard(null)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    gap: spacing.cardGap,
+    padding: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.cardGap,
+  },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.cardGap },
+  newButton: {
+    ...shadows.floating,
+    position: 'absolute',
+    end: spacing.gutter,
+    paddingHorizontal: spacing.xxl,
+  },
+});

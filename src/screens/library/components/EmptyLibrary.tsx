@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SheetAction } from '../../../components/common/ActionSheet';
+import ActionTile from '../../../components/common/ActionTile';
+import ScreenBody from '../../../components/common/ScreenBody';
+import Text from '../../../components/common/Text';
+import { spacing } from '../../../styles/theme';
+import PagesIllustration from './PagesIllustration';
+import UnfinishedScanCard from './UnfinishedScanCard';
+
+type EmptyLibraryProps = { sources: SheetAction[] };
+
+export default function EmptyLibrary({ sources }: EmptyLibraryProps): ReactElement {
+  return (
+    <ScreenBody>
+      <UnfinishedScanCard />
+      <View style={styles.welcome}>
+        <PagesIllustration />
+        <Text role="heading" variant="sheetTitle" isCentered>
+          No documents yet
+        </Text>
+        <Text variant="reading" tone="supporting" isCentered>
+          Add a handout, a book page or a PDF. Dogear turns it into text, summaries and quizzes.
+        </Text>
+      </View>
+      <View style={styles.tiles}>
+        {sources.map(({ label, icon, onPress }) => (
+          <ActionTile key={label} label={label} icon={icon} onPress={onPress} />
+        ))}
+      </View>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  tiles: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,110 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import File from 'lucide-react-native/icons/file';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../../app/core/services';
+import type { DocumentCard } from '../../../app/documents/cards';
+import Badge from '../../../components/common/Badge';
+import Card from '../../../components/common/Card';
+import IconButton from '../../../components/common/IconButton';
+import ReadingText from '../../../components/common/ReadingText';
+import Text from '../../../components/common/Text';
+import Touchable from '../../../components/common/Touchable';
+import PageThumbnail from '../../../components/documents/PageThumbnail';
+import { countOf } from '../../../lib/amounts';
+import { colors, radii, sizes, spacing } from '../../../styles/theme';
+import { badgesOf, describeDay } from '../logic/cardFacts';
+
+type LibraryCardProps = { card: DocumentCard; onOpen: () => void; onOpenMenu: () => void };
+
+const COVER_SIZE = { width: 72, height: 96 };
+
+export default function LibraryCard({ card, onOpen, onOpenMenu }: LibraryCardProps): ReactElement {
+  const { system } = useServices();
+  const badges = card.isDamaged ? ['Needs repair'] : badgesOf(card);
+  const pageCount = countOf(card.pageCount, 'page');
+  const day = card.isDamaged ? '' : describeDay(new Date(card.updatedAt), system.now());
+
+  function handleLongPress(): void {
+    system.vibrate();
+    onOpenMenu();
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={card.title}
+        aria-valuetext={[pageCount, day, ...badges].join(', ')}
+        onPress={onOpen}
+        onLongPress={handleLongPress}
+      >
+        <Card style={styles.card}>
+          <View style={styles.cover}>
+            {card.cover ? (
+              <PageThumbnail page={card.cover} bounds={COVER_SIZE} />
+            ) : (
+              <File size={sizes.icon} color={colors.muted} />
+            )}
+          </View>
+          <View style={styles.details}>
+            <ReadingText
+              text={card.title}
+              variant="cardTitle"
+              numberOfLines={2}
+              isSelectable={false}
+              style={styles.title}
+            />
+            <View style={styles.badges}>
+              {badges.map((label) => (
+                <Badge key={label} label={label} kind={card.isDamaged ? 'danger' : 'info'} />
+              ))}
+            </View>
+            <View style={styles.facts}>
+              <Text variant="caption" tone="muted">
+                {pageCount}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {day}
+              </Text>
+            </View>
+          </View>
+        </Card>
+      </Touchable>
+      {/* Beside the card's own button, because VoiceOver cannot reach one button inside another. */}
+      <View style={styles.menu}>
+        <IconButton icon={Ellipsis} label={`Options for ${card.title}`} tone="muted" onPress={onOpenMenu} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: spacing.md },
+  cover: {
+    ...COVER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.field,
+  },
+  details: { flex: 1, gap: spacing.sm },
+  title: { marginEnd: sizes.target - spacing.sm },
+  badges: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: spacing.xs,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.field,
+  },
+  menu: { position: 'absolute', top: 2, end: 2 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/common/Card';
+import ChipRow from '../../../components/common/ChipRow';
+import Text from '../../../components/common/Text';
+import { spacing } from '../../../styles/theme';
+import type { SortOrder } from '../logic/arrangeCards';
+import SearchField from './SearchField';
+
+type ListControlsProps = {
+  query: string;
+  order: SortOrder;
+  /** How much the list holds, such as "3 documents". */
+  status: string;
+  onQueryChange: (query: string) => void;
+  onOrderChange: (order: SortOrder) => void;
+};
+
+const ORDERS = [
+  { value: 'date', label: 'Date' },
+  { value: 'title', label: 'Title' },
+] as const;
+
+export default function ListControls({
+  query,
+  order,
+  status,
+  onQueryChange,
+  onOrderChange,
+}: ListControlsProps): ReactElement {
+  return (
+    <Card isRaised style={styles.card}>
+      <SearchField query={query} onChange={onQueryChange} />
+      <View style={styles.sorting}>
+        <Text variant="label" tone="supporting" style={styles.status}>
+          {status}
+        </Text>
+        <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  sorting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  status: { flexGrow: 1, paddingStart: spacing.xs },
+});

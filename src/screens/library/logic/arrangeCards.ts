@@ -1,0 +1,25 @@
+import type { DocumentCard } from '../../../app/documents/cards';
+import { foldText } from '../../../lib/foldText';
+
+export type SortOrder = 'date' | 'title';
+
+/** Numeric, so that "Lecture 2" comes before "Lecture 10". */
+const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+const COMPARISONS: Record<SortOrder, (first: DocumentCard, second: DocumentCard) => number> = {
+  date: (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  title: (first, second) => titleCollator.compare(first.title, second.title),
+};
+
+export function sortCards(cards: DocumentCard[], order: SortOrder): DocumentCard[] {
+  // Ties go by id, so that equal cards do not swap places each time one of them is opened.
+  return [...cards].sort(
+    (first, second) => COMPARISONS[order](first, second) || (first.id < second.id ? -1 : 1),
+  );
+}
+
+/** The cards whose title has every word of the query, in any order. */
+export function filterByTitle(cards: DocumentCard[], query: string): DocumentCard[] {
+  const words = foldText(query).split(' ').filter(Boolean);
+  return cards.filter((card) => words.every((word) => foldText(card.title).includes(word)));
+}

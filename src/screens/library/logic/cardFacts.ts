@@ -1,0 +1,21 @@
+import type { DocumentCard } from '../../../app/documents/cards';
+import { dayOf, daysBetween } from '../../../lib/calendarDays';
+
+const BADGES = [
+  { label: 'Text', field: 'hasText' },
+  { label: 'Summary', field: 'hasSummary' },
+  { label: 'Translation', field: 'hasTranslation' },
+  { label: 'Quiz', field: 'hasQuiz' },
+] as const;
+
+export function badgesOf(card: DocumentCard): string[] {
+  return BADGES.filter(({ field }) => card[field]).map(({ label }) => label);
+}
+
+/** "Today", "Yesterday" or "7 Jan 2027". */
+export function describeDay(date: Date, now: Date): string {
+  const daysAgo = daysBetween(dayOf(date), dayOf(now));
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+}
