@@ -30,6 +30,7 @@ export function coverBlocks({ title, date, contents, attachmentNames }: Cover): 
   const files = attachmentNames.map((name) => markup`<div><b>${name}</b></div>`);
   const attached = markup`<h2>Attached files</h2>${files}
     <div class="quiet">Open them from the attachments list of a reader such as Acrobat or Firefox.</div>`;
+  const listed = markup`<h2>Contents</h2>${sections}`;
 
-  return [panel, markup`<h2>Contents</h2>${sections}${files.length > 0 && attached}`];
+  return [panel, markup`${sections.length > 0 && listed}${files.length > 0 && attached}`];
 }
