@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ShutterButton from '../../../components/camera/ShutterButton';
 import IconButton from '../../../components/common/IconButton';
 import Text from '../../../components/common/Text';
 import Touchable from '../../../components/common/Touchable';
@@ -18,8 +19,6 @@ type CaptureControlsProps = {
   onShoot: () => void;
   onDone: () => void;
 };
-
-const SHUTTER_SIZE = 70;
 
 export default function CaptureControls({
   shotCount,
@@ -45,9 +44,7 @@ export default function CaptureControls({
           onPress={onGallery}
         />
       </View>
-      <Touchable aria-label="Take photo" disabled={!canShoot} onPress={onShoot} style={styles.shutterRing}>
-        <View style={[styles.shutter, !canShoot && styles.disabled]} />
-      </Touchable>
+      <ShutterButton isDisabled={!canShoot} onPress={onShoot} />
       <View style={[styles.side, styles.endSide]}>
         <Touchable
           aria-label="Done"
@@ -74,15 +71,6 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, alignItems: 'flex-start' },
   endSide: { alignItems: 'flex-end' },
-  shutterRing: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    borderWidth: 3,
-    borderColor: colors.inverse,
-  },
-  shutter: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.inverse },
   done: {
     minHeight: sizes.target,
     justifyContent: 'center',

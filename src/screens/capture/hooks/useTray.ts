@@ -28,7 +28,7 @@ export function useTray(documentId: string | null, onFinished: (documentId: stri
 
   const leave = useLeaveGuard(shots.length > 0, {
     title: `Discard ${countOf(shots.length, 'page')}?`,
-    message: 'To keep this scan, go back to it and tap Done.',
+    message: 'This scan isn’t in a document yet. Tap Done to save it.',
     cancelLabel: 'Keep scanning',
     onDiscard: () => dispatch(discardScan()),
   });

@@ -2,25 +2,29 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 
 import { selectIsOnline } from '../../../app/core/connectionSlice';
-import { useAppSelector } from '../../../app/core/hooks';
+import { useAppDispatch, useAppSelector } from '../../../app/core/hooks';
+import { extractText } from '../../../app/text/extractText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
-import Notice from '../../../components/common/Notice';
+import ConnectionNotice from '../../../components/jobs/ConnectionNotice';
 import { useAppNavigation } from '../../../navigation/routes';
 
 type PagesFooterProps = { documentId: string; onShowText: () => void };
 
 export default function PagesFooter({ documentId, onShowText }: PagesFooterProps): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useAppSelector(selectIsOnline);
 
   function handleExtractText(): void {
+    // The Text tab shows the job's progress, and its failure.
+    void dispatch(extractText(documentId));
     onShowText();
   }
 
   return (
     <>
-      {!isOnline && <Notice kind="offline" message="Needs connection" />}
+      <ConnectionNotice />
       <ButtonRow>
         <Button
           label="Convert to PDF"

@@ -1,20 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppSelector } from '../../../app/core/hooks';
 import type { DocumentCard } from '../../../app/documents/cards';
 import { selectCards } from '../../../app/documents/librarySlice';
+import { useLibrarySearch } from '../../../app/search/useLibrarySearch';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
 import DocumentMenu from '../../../components/documents/DocumentMenu';
 import { countOf } from '../../../lib/amounts';
 import { useAppNavigation } from '../../../navigation/routes';
 import { shadows, sizes, spacing } from '../../../styles/theme';
-import { filterByTitle, sortCards, type SortOrder } from '../logic/arrangeCards';
+import { sortCards, type SortOrder } from '../logic/sortCards';
 import LibraryCard from './LibraryCard';
 import ListControls from './ListControls';
 import ReviewCard from './ReviewCard';
@@ -29,23 +30,27 @@ export default function DocumentList({ onNew }: DocumentListProps): ReactElement
   const [order, setOrder] = useState<SortOrder>('date');
   const [menuCard, setMenuCard] = useState<DocumentCard | null>(null);
   const cards = useAppSelector(selectCards);
-  const deferredQuery = useDeferredValue(query);
-  const rows = useMemo(
-    () => filterByTitle(sortCards(cards, order), deferredQuery),
-    [cards, order, deferredQuery],
-  );
+  const sortedCards = useMemo(() => sortCards(cards, order), [cards, order]);
+  const { results, isSearching } = useLibrarySearch(sortedCards, query);
   const hasQuery = query.trim() !== '';
+
+  function handleOpen(documentId: string, foundPageId: string | undefined): void {
+    Keyboard.dismiss();
+    if (foundPageId === undefined) navigation.navigate('Document', { documentId });
+    else navigation.navigate('Document', { documentId, tab: 'text', pageId: foundPageId, query });
+  }
 
   return (
     <View style={styles.fill}>
       <FlashList
-        data={rows}
-        keyExtractor={(card) => card.id}
-        renderItem={({ item: card }) => (
+        data={results}
+        keyExtractor={({ card }) => card.id}
+        renderItem={({ item: { card, textMatch } }) => (
           <View style={styles.row}>
             <LibraryCard
               card={card}
-              onOpen={() => navigation.navigate('Document', { documentId: card.id })}
+              textMatch={textMatch}
+              onOpen={(pageId) => handleOpen(card.id, pageId)}
               onOpenMenu={() => setMenuCard(card)}
             />
           </View>
@@ -55,7 +60,7 @@ export default function DocumentList({ onNew }: DocumentListProps): ReactElement
             <ListControls
               query={query}
               order={order}
-              status={countOf(rows.length, hasQuery ? 'result' : 'document')}
+              status={isSearching ? 'Searching…' : countOf(results.length, hasQuery ? 'result' : 'document')}
               onQueryChange={setQuery}
               onOrderChange={setOrder}
             />
@@ -64,11 +69,13 @@ export default function DocumentList({ onNew }: DocumentListProps): ReactElement
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title="No matches"
-            message="Search looks in titles and extracted text. Try fewer or different words."
-          />
+          isSearching ? null : (
+            <EmptyState
+              icon={SearchX}
+              title="No matches"
+              message="Search looks in titles and extracted text. Try fewer or different words."
+            />
+          )
         }
         // By default the list holds its place, which would hide a new or re-sorted card above the top.
         maintainVisibleContentPosition={{ disabled: true }}

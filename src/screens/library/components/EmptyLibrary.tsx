@@ -21,7 +21,7 @@ export default function EmptyLibrary({ sources }: EmptyLibraryProps): ReactEleme
           No documents yet
         </Text>
         <Text variant="reading" tone="supporting" isCentered>
-          Add a handout, a book page or a PDF. Dogear turns it into text, summaries and quizzes.
+          Turn handouts, book pages and PDFs into text, summaries and quizzes.
         </Text>
       </View>
       <View style={styles.tiles}>

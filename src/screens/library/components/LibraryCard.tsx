@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../app/core/services';
 import type { DocumentCard } from '../../../app/documents/cards';
+import type { TextMatch } from '../../../app/search/searchTexts';
+import { useSnippet } from '../../../app/search/useSnippet';
 import Badge from '../../../components/common/Badge';
 import Card from '../../../components/common/Card';
 import IconButton from '../../../components/common/IconButton';
@@ -16,14 +18,21 @@ import { countOf } from '../../../lib/amounts';
 import { colors, radii, sizes, spacing } from '../../../styles/theme';
 import { badgesOf, describeDay } from '../logic/cardFacts';
 
-type LibraryCardProps = { card: DocumentCard; onOpen: () => void; onOpenMenu: () => void };
+type LibraryCardProps = {
+  card: DocumentCard;
+  /** Where a search found its words in the document's text. */
+  textMatch: TextMatch | null;
+  onOpen: (foundPageId: string | undefined) => void;
+  onOpenMenu: () => void;
+};
 
 const COVER_SIZE = { width: 72, height: 96 };
 
-export default function LibraryCard({ card, onOpen, onOpenMenu }: LibraryCardProps): ReactElement {
+export default function LibraryCard({ card, textMatch, onOpen, onOpenMenu }: LibraryCardProps): ReactElement {
   const { system } = useServices();
+  const snippet = useSnippet(textMatch);
   const badges = card.isDamaged ? ['Needs repair'] : badgesOf(card);
-  const pageCount = countOf(card.pageCount, 'page');
+  const pages = textMatch ? describeMatch(textMatch) : countOf(card.pageCount, 'page');
   const day = card.isDamaged ? '' : describeDay(new Date(card.updatedAt), system.now());
 
   function handleLongPress(): void {
@@ -35,8 +44,8 @@ export default function LibraryCard({ card, onOpen, onOpenMenu }: LibraryCardPro
     <View>
       <Touchable
         aria-label={card.title}
-        aria-valuetext={[pageCount, day, ...badges].join(', ')}
-        onPress={onOpen}
+        aria-valuetext={[pages, day, snippet?.text ?? badges].flat().join(', ')}
+        onPress={() => onOpen(snippet?.pageId)}
         onLongPress={handleLongPress}
       >
         <Card style={styles.card}>
@@ -55,14 +64,26 @@ export default function LibraryCard({ card, onOpen, onOpenMenu }: LibraryCardPro
               isSelectable={false}
               style={styles.title}
             />
-            <View style={styles.badges}>
-              {badges.map((label) => (
-                <Badge key={label} label={label} kind={card.isDamaged ? 'danger' : 'info'} />
-              ))}
-            </View>
+            {snippet ? (
+              <ReadingText
+                text={snippet.text}
+                marks={snippet.marks}
+                variant="body"
+                tone="supporting"
+                numberOfLines={2}
+                isSelectable={false}
+                style={styles.snippet}
+              />
+            ) : (
+              <View style={styles.badges}>
+                {badges.map((label) => (
+                  <Badge key={label} label={label} kind={card.isDamaged ? 'danger' : 'info'} />
+                ))}
+              </View>
+            )}
             <View style={styles.facts}>
               <Text variant="caption" tone="muted">
-                {pageCount}
+                {pages}
               </Text>
               <Text variant="caption" tone="muted">
                 {day}

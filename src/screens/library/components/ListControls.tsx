@@ -5,7 +5,7 @@ import Card from '../../../components/common/Card';
 import ChipRow from '../../../components/common/ChipRow';
 import Text from '../../../components/common/Text';
 import { spacing } from '../../../styles/theme';
-import type { SortOrder } from '../logic/arrangeCards';
+import type { SortOrder } from '../logic/sortCards';
 import SearchField from './SearchField';
 
 type ListControlsProps = {

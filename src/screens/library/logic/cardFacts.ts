@@ -1,4 +1,5 @@
 import type { DocumentCard } from '../../../app/documents/cards';
+import type { PageMatch } from '../../../app/search/query';
 import { dayOf, daysBetween } from '../../../lib/calendarDays';
 
 const BADGES = [
@@ -10,6 +11,12 @@ const BADGES = [
 
 export function badgesOf(card: DocumentCard): string[] {
   return BADGES.filter(({ field }) => card[field]).map(({ label }) => label);
+}
+
+/** "Page 4", or "Page 4 and 2 more". */
+export function describeMatch({ pageIndex, matchingPageCount }: PageMatch): string {
+  const page = `Page ${pageIndex + 1}`;
+  return matchingPageCount > 1 ? `${page} and ${matchingPageCount - 1} more` : page;
 }
 
 /** "Today", "Yesterday" or "7 Jan 2027". */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../../app/core/services';
+import { useServices } from '../../app/core/services';
 
 export type CameraPermission = 'asking' | 'granted' | 'denied';
 

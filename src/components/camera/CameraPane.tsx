@@ -2,15 +2,15 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../../app/core/services';
-import Button from '../../../components/common/Button';
-import Card from '../../../components/common/Card';
-import EmptyState from '../../../components/common/EmptyState';
-import ErrorState from '../../../components/common/ErrorState';
-import { useAction } from '../../../components/common/hooks/useAction';
-import type { Shutter } from '../../../device/camera';
-import { spacing } from '../../../styles/theme';
-import { useCameraPermission } from '../hooks/useCameraPermission';
+import { useServices } from '../../app/core/services';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import { useAction } from '../common/hooks/useAction';
+import type { Shutter } from '../../device/camera';
+import { spacing } from '../../styles/theme';
+import { useCameraPermission } from './useCameraPermission';
 
 type CameraPaneProps = {
   shutter: Ref<Shutter>;

@@ -1,5 +1,4 @@
 import type { DocumentCard } from '../../../app/documents/cards';
-import { foldText } from '../../../lib/foldText';
 
 export type SortOrder = 'date' | 'title';
 
@@ -16,10 +15,4 @@ export function sortCards(cards: DocumentCard[], order: SortOrder): DocumentCard
   return [...cards].sort(
     (first, second) => COMPARISONS[order](first, second) || (first.id < second.id ? -1 : 1),
   );
-}
-
-/** The cards whose title has every word of the query, in any order. */
-export function filterByTitle(cards: DocumentCard[], query: string): DocumentCard[] {
-  const words = foldText(query).split(' ').filter(Boolean);
-  return cards.filter((card) => words.every((word) => foldText(card.title).includes(word)));
 }
