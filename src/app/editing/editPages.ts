@@ -1,5 +1,4 @@
 import { areSameEdits, type PageEdits } from '../../imaging/edits';
-import { wait } from '../../lib/wait';
 import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import { renderImagePage } from '../documents/imagePages';
@@ -23,6 +22,8 @@ export function editPage(documentId: string, pageId: string, change: PageChange)
     const edits = change(page);
     if (areSameEdits(edits, page.edits)) return;
 
+    // Rendering holds the thread, so the screen first gets a turn to show that work has begun.
+    await new Promise((resolve) => setTimeout(resolve));
     const signatureUris = Object.fromEntries(
       selectSignatures(getState()).map(({ id, imageUri }) => [id, services.files.libraryUri(imageUri)]),
     );
@@ -45,10 +46,8 @@ export function editPages(
     const allowSleep = system.keepAwake();
     try {
       for (const [done, { id }] of affected.entries()) {
-        onProgress?.({ done, total: affected.length });
-        // Rendering holds the thread, so the count is drawn and Cancel is heard between pages.
-        await wait(0);
         if (signal?.aborted) return;
+        onProgress?.({ done, total: affected.length });
         await dispatch(editPage(documentId, id, change));
       }
     } finally {

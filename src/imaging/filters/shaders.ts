@@ -47,5 +47,5 @@ export const BLACK_AND_WHITE = `
 
   half4 main(float2 point) {
     float lightness = gain * dot(photo.eval(point).rgb, LUMA) / max(threshold.eval(point).r, 0.01);
-    return half4(half3(saturate(1 + (lightness - 1) / softness)), 1);
+    return half4(half3(saturate(0.5 + (lightness - 1) / softness)), 1);
   }`;
