@@ -1,5 +1,3 @@
-import { shuffleOptions } from '@dogear/contract';
-
 import type { AppThunk, RootState } from '../core/store';
 import type { DocumentCard } from '../documents/cards';
 import { selectCards } from '../documents/librarySlice';
@@ -37,7 +35,7 @@ export function gatherRound(): AppThunk<Promise<AskedQuestion[]>> {
     }
     // One unreadable document does not block the others.
     if (round.length === 0 && failures.length > 0) throw failures[0];
-    return round.slice(0, MAX_ROUND_QUESTIONS).map(shuffleOptions);
+    return round.slice(0, MAX_ROUND_QUESTIONS);
   };
 }
 

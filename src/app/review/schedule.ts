@@ -28,7 +28,7 @@ export function memoryAfterAnswer(memory: Memory | null, isRight: boolean, now: 
 }
 
 /** When a question next comes up: as its memory asks, or sooner for an exam. Infinity for never. */
-export function dueTimeOf({ memory }: QuizQuestion, exam: Exam | null): number {
+export function dueTimeOf({ memory }: Pick<QuizQuestion, 'memory'>, exam: Exam | null): number {
   const answeredAt = memory?.card.last_review ?? 0;
   const beforeExam = exam ? revisionTimes(exam).filter((time) => time > answeredAt) : [];
   return Math.min(memory?.card.due ?? Infinity, ...beforeExam);

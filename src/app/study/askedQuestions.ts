@@ -6,6 +6,7 @@ export type AskedQuestion = QuizQuestion & {
   documentId: string;
   documentTitle: string;
   quizId: string;
+  sourceKind: Quiz['sourceKind'];
   /** Null when it has no page, or the page has been deleted. */
   page: NumberedPage | null;
 };
@@ -23,6 +24,7 @@ export function questionsToAsk(document: Document, quiz: Quiz): AskedQuestion[] 
     documentId: document.id,
     documentTitle: document.title,
     quizId: quiz.id,
+    sourceKind: quiz.sourceKind,
     page: pages.find(({ id }) => id === question.pageId) ?? null,
   }));
 }

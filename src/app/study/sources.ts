@@ -1,0 +1,49 @@
+import { MIN_STUDY_CHARACTERS } from '@dogear/contract';
+
+import type { System } from '../../device/system';
+import { ExplainedError } from '../../lib/errors';
+import type { AppThunk } from '../core/store';
+import { openDocument } from '../documents/openDocument';
+import { readFullText } from '../text/fullText';
+import type { FullText } from '../text/fullText';
+import type { Quiz } from './studyRecords';
+import { summaryAsText } from './summarise';
+
+/** What study material is made from. Only the document's own text has pages. */
+export type Source = FullText & { hash: string };
+
+export function isEnoughToStudy(text: string): boolean {
+  return text.trim().length >= MIN_STUDY_CHARACTERS;
+}
+
+/** A summary or translation hands on its own hash, so what is made from an outdated one is outdated too. */
+export function readSource(
+  documentId: string,
+  kind: Quiz['sourceKind'],
+  language: string | null = null,
+): AppThunk<Promise<Source>> {
+  return async (dispatch) => {
+    const fullText = await dispatch(readFullText(documentId));
+    if (!isEnoughToStudy(fullText.text)) {
+      throw new ExplainedError(`This needs at least ${MIN_STUDY_CHARACTERS} characters. Extract text first.`);
+    }
+    if (kind === 'text') return fullText;
+
+    const { summary, translations } = await dispatch(openDocument(documentId));
+    if (kind === 'summary' && summary) {
+      return { text: summaryAsText(summary.text, summary.keyPoints), hash: summary.sourceHash, pages: [] };
+    }
+    const translation = translations.find((saved) => saved.language === language);
+    if (translation) return { text: translation.text, hash: translation.sourceHash, pages: [] };
+    throw new ExplainedError(`That ${kind} has been deleted.`);
+  };
+}
+
+/** The fields that every newly generated record has. */
+export function newRecord(
+  system: System,
+  documentId: string,
+  source: Source,
+): Pick<Quiz, 'id' | 'documentId' | 'sourceHash' | 'createdAt'> {
+  return { id: system.newId(), documentId, sourceHash: source.hash, createdAt: system.now().toISOString() };
+}

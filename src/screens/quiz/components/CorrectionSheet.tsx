@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { AskedQuestion } from '../../../app/study/askedQuestions';
+import Button from '../../../components/common/Button';
+import Sheet from '../../../components/common/Sheet';
+import Text from '../../../components/common/Text';
+import TextField from '../../../components/common/TextField';
+import { useCorrection } from '../hooks/useCorrection';
+import OptionField from './OptionField';
+
+type CorrectionSheetProps = { title: string; question: AskedQuestion; onClose: () => void };
+
+export default function CorrectionSheet({ title, question, onClose }: CorrectionSheetProps): ReactElement {
+  const { draft, problems, change, save, cancel } = useCorrection(question, onClose);
+
+  function handleOptionChange(changedIndex: number, text: string): void {
+    change({ options: draft.options.map((option, index) => (index === changedIndex ? text : option)) });
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={cancel.run}
+      footer={<Button label="Save" isBusy={save.isBusy} isDisabled={problems !== null} onPress={save.run} />}
+    >
+      <TextField
+        label="Question"
+        multiline
+        value={draft.prompt}
+        error={problems?.prompt?.[0]}
+        onChangeText={(prompt) => change({ prompt })}
+      />
+      <Text variant="label" tone="supporting">
+        Answers, with the correct one ticked
+      </Text>
+      {draft.options.map((option, index) => (
+        <OptionField
+          key={index}
+          index={index}
+          text={option}
+          isCorrect={index === draft.answerIndex}
+          onChangeText={(text) => handleOptionChange(index, text)}
+          onMarkCorrect={() => change({ answerIndex: index })}
+        />
+      ))}
+      {problems?.options && (
+        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+          {problems.options[0]}
+        </Text>
+      )}
+      <TextField
+        label="Explanation"
+        multiline
+        value={draft.explanation}
+        onChangeText={(explanation) => change({ explanation })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { QUESTION_COUNTS, questionTypeSchema } from '@dogear/contract';
+import type { ReactElement } from 'react';
+
+import type { Document } from '../../../app/documents/records';
+import type { QuizOrder } from '../../../app/study/quizJob';
+import type { FullText } from '../../../app/text/fullText';
+import ChoiceField from '../../../components/study/ChoiceField';
+import { languageName } from '../../../lib/languageNames';
+import { TYPE_NAMES } from '../logic/quizLabels';
+import LongSourceNote from './LongSourceNote';
+
+type QuizFieldsProps = {
+  document: Document;
+  fullText: FullText;
+  order: QuizOrder;
+  onChange: (change: Partial<QuizOrder>) => void;
+};
+
+const COUNT_CHOICES = QUESTION_COUNTS.map((value) => ({ value, label: String(value) }));
+const TYPE_CHOICES = questionTypeSchema.options.map((value) => ({ value, label: TYPE_NAMES[value] }));
+
+export default function QuizFields({ document, fullText, order, onChange }: QuizFieldsProps): ReactElement {
+  const { summary, translations } = document;
+  const translation = translations.find(({ language }) => language === order.language);
+
+  function handleSourceChange(sourceKind: QuizOrder['sourceKind']): void {
+    onChange({ sourceKind, language: sourceKind === 'translation' ? translations[0].language : null });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        label="Source"
+        options={[
+          { value: 'text', label: 'Text' },
+          { value: 'summary', label: 'Summary', isDisabled: summary === null },
+          { value: 'translation', label: 'Translation', isDisabled: translations.length === 0 },
+        ]}
+        value={order.sourceKind}
+        onChange={handleSourceChange}
+      />
+      {order.sourceKind === 'text' && <LongSourceNote source={fullText} order={order} onChange={onChange} />}
+      {translation && (
+        <>
+          <ChoiceField
+            label="Language"
+            options={translations.map(({ language }) => ({ value: language, label: languageName(language) }))}
+            value={translation.language}
+            onChange={(language) => onChange({ language })}
+          />
+          <LongSourceNote source={{ text: translation.text, pages: [] }} order={order} onChange={onChange} />
+        </>
+      )}
+      <ChoiceField
+        label="Questions"
+        options={COUNT_CHOICES}
+        value={order.count}
+        onChange={(count) => onChange({ count })}
+      />
+      <ChoiceField
+        label="Type"
+        options={TYPE_CHOICES}
+        value={order.type}
+        onChange={(type) => onChange({ type })}
+      />
+    </>
+  );
+}
