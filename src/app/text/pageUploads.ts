@@ -4,7 +4,7 @@ import { renderForReading } from '../../imaging/renderForReading';
 import { openForCutting } from '../../pdf/cutPage';
 import type { CutPage } from '../../pdf/cutPage';
 import type { Services } from '../core/services';
-import { folderOf, newFileUri } from '../documents/documentFiles';
+import { folderOf } from '../documents/documentFiles';
 import type { Page } from '../documents/records';
 
 /** Gives what is sent to have one page read, which holds nothing of the other pages. */
@@ -30,7 +30,7 @@ export function createUploadPreparer(services: Services, documentId: string): Pr
 /** By way of a file, because the phone encodes a file natively and JavaScript would take seconds over a scan. */
 async function toBase64({ files, system }: Services, documentId: string, bytes: Uint8Array): Promise<string> {
   // In the document's folder, which is swept of stray files should the app be killed meanwhile.
-  const uri = files.libraryUri(newFileUri(system, folderOf(documentId), 'upload', 'pdf'));
+  const uri = files.libraryUri(`${folderOf(documentId)}/${system.newId()}.upload`);
   try {
     await files.write(uri, bytes);
     return await files.readBase64(uri);
