@@ -2,7 +2,7 @@ import { ignoreFailure } from '../../lib/errors';
 import { withDeadline } from '../../lib/withDeadline';
 import { discardBackup } from '../backup/discardBackup';
 import { cardsRebuilt } from '../documents/librarySlice';
-import { removeLeftovers } from '../documents/storage/leftovers';
+import { tidyLibrary } from '../documents/storage/leftovers';
 import { readLibrary } from '../documents/storage/readLibrary';
 import { restoreJobs } from '../jobs/restoreJobs';
 import { loadScan } from '../scan/storedScan';
@@ -21,9 +21,11 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   const [{ store, allowWrites, stop }, library] = await withDeadline(reading, READ_DEADLINE);
 
   allowWrites();
-  store.dispatch(cardsRebuilt({ cards: library.cards, damagedIds: library.damagedIds }));
+  store.dispatch(
+    cardsRebuilt({ cards: library.heads.map(({ card }) => card), damagedIds: library.damagedIds }),
+  );
   store.dispatch((_dispatch, _getState, { writeQueue }) => {
-    writeQueue(() => removeLeftovers(services, library.strayKeys)).catch(ignoreFailure);
+    writeQueue(() => tidyLibrary(services, library)).catch(ignoreFailure);
   });
   store.dispatch(discardBackup()).catch(ignoreFailure);
 

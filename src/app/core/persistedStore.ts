@@ -20,7 +20,7 @@ export type PersistedStore = {
 const STORAGE_KEY = 'persisted';
 
 /** Keeps the stored value small. Every card is rebuilt from its own document at launch. */
-const MAX_PERSISTED_CARDS = 200;
+const MAX_PERSISTED_CARDS = 100;
 
 const keepLatestCards = createTransform(
   (cards: DocumentCard[]) =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { reviewTimesOf, reviewTimesSchema } from '../review/schedule';
-import { shownText } from '../text/textRecords';
+import { hasWords } from '../text/textRecords';
 import { documentSchema, imagePageSchema, pdfPageSchema, type Document, type Page } from './records';
 
 const pagePictureSchema = z.discriminatedUnion('kind', [
@@ -38,7 +38,7 @@ export function cardOf(document: Document): DocumentCard {
     updatedAt,
     cover: pages.length > 0 ? pagePictureSchema.parse(pages[0]) : null,
     pageCount: pages.length,
-    hasText: pages.some((page) => shownText(texts[page.id]).trim() !== ''),
+    hasText: pages.some((page) => hasWords(texts[page.id])),
     hasSummary: document.summary !== null,
     hasTranslation: document.translations.length > 0,
     hasQuiz: document.quizzes.length > 0,

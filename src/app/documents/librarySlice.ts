@@ -18,7 +18,7 @@ export const librarySlice = createSlice({
         reviewTimes: [],
         isDamaged: true,
       }));
-      return freeze([...damaged, ...cards]);
+      return freeze([...damaged, ...cards].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)));
     },
   },
   extraReducers: (builder) =>

@@ -1,7 +1,9 @@
 import type { Device } from '../../../device/device';
 import { removeKeys } from '../../core/storedRecord';
 import { folderOf, removeExports } from '../documentFiles';
+import { keysOfParts } from './head';
 import { documentIdOf, headKey, isPartKey } from './keys';
+import type { StoredLibrary } from './readLibrary';
 
 type Disk = Pick<Device, 'storage' | 'files'>;
 
@@ -20,4 +22,15 @@ export async function removeLeftovers({ storage, files }: Disk, strayKeys: strin
     await files.remove(files.libraryUri(folderOf(id)));
   }
   await removeKeys(storage, strayKeys);
+}
+
+/** Clears away what was left by a save, an import or a deletion that was cut short. Spares damaged documents. */
+export async function tidyLibrary(disk: Disk, { heads, damagedIds }: StoredLibrary): Promise<void> {
+  const keys = await disk.storage.getAllKeys();
+  const named = new Set(heads.flatMap(({ card, parts }) => keysOfParts(card.id, parts)));
+  const unnamed = keys.filter((key) => isPartKey(key) && !named.has(key));
+  await removeLeftovers(
+    disk,
+    unnamed.filter((key) => !damagedIds.includes(documentIdOf(key))),
+  );
 }

@@ -1,18 +1,14 @@
 import type { Device } from '../../../device/device';
 import type { KeyValueStorage } from '../../../device/keyValueStorage';
 import { parseRecord } from '../../core/storedRecord';
-import type { DocumentCard } from '../cards';
 import { DOCUMENTS_FOLDER } from '../documentFiles';
-import { headSchema, keysOfParts } from './head';
-import { documentIdOf, isHeadKey, isPartKey } from './keys';
+import { headSchema, type Head } from './head';
+import { documentIdOf, headKey, isHeadKey } from './keys';
 
 export type StoredLibrary = {
-  /** The latest edited first. */
-  cards: DocumentCard[];
-  /** Documents whose head cannot be read, or that have files and no records. Nothing of theirs is removed. */
+  heads: Head[];
+  /** Documents whose head cannot be read, or that have files and no records. */
   damagedIds: string[];
-  /** Parts that no head names, left by a save, an import or a deletion that was cut short. */
-  strayKeys: string[];
 };
 
 type Entry = readonly [key: string, json: string | null];
@@ -23,27 +19,23 @@ export async function readLibrary({
   files,
 }: Pick<Device, 'storage' | 'files'>): Promise<StoredLibrary> {
   const keys = await storage.getAllKeys();
-  const unnamedKeys = new Set(keys.filter(isPartKey));
-  const unexplainedFolders = new Set(await files.list(files.libraryUri(DOCUMENTS_FOLDER)));
-  const unreadableIds = new Set<string>();
-  const cards: DocumentCard[] = [];
+  const jsonOfHead = new Map(await readEach(storage, keys.filter(isHeadKey)));
+  const library: StoredLibrary = { heads: [], damagedIds: [] };
 
-  for (const [key, json] of await readEach(storage, keys.filter(isHeadKey))) {
-    const id = documentIdOf(key);
-    unexplainedFolders.delete(id);
+  jsonOfHead.forEach((json, key) => {
     try {
-      const { card, parts } = parseRecord(json, headSchema);
-      cards.push(card);
-      keysOfParts(id, parts).forEach((partKey) => unnamedKeys.delete(partKey));
+      library.heads.push(parseRecord(json, headSchema));
     } catch {
-      unreadableIds.add(id);
+      library.damagedIds.push(documentIdOf(key));
     }
-  }
+  });
 
-  const strayKeys = [...unnamedKeys].filter((key) => !unreadableIds.has(documentIdOf(key)));
-  strayKeys.forEach((key) => unexplainedFolders.delete(documentIdOf(key)));
-  cards.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-  return { cards, damagedIds: [...unreadableIds, ...unexplainedFolders], strayKeys };
+  // Android drops its whole database when it cannot open it. The pages' files are still there.
+  for (const id of await files.list(files.libraryUri(DOCUMENTS_FOLDER))) {
+    const hasRecords = jsonOfHead.has(headKey(id)) || keys.some((key) => documentIdOf(key) === id);
+    if (!hasRecords) library.damagedIds.push(id);
+  }
+  return library;
 }
 
 /** One value that cannot be read fails a whole `multiGet`, and must not keep the others from opening. */
