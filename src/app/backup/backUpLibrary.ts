@@ -1,0 +1,83 @@
+import type { Files, FileUri } from '../../device/files';
+import { dayOf } from '../../lib/calendarDays';
+import type { AppThunk } from '../core/store';
+import { FORMAT_VERSION } from '../core/storedRecord';
+import type { DocumentCard } from '../documents/cards';
+import { filesOf, folderOf } from '../documents/documentFiles';
+import { selectCards } from '../documents/librarySlice';
+import { selectSettings, settingsSchema } from '../settings/settingsSlice';
+import { selectSignatures } from '../signatures/signaturesSlice';
+import { BACKUP_FOLDER, discardBackup } from './discardBackup';
+import { type DocumentHeading, type Manifest, MANIFEST_NAME, recordNameOf } from './format';
+import { readIntactDocument } from './readIntactDocument';
+import { beginTransfer, type TransferOptions } from './transfer';
+import { type ArchiveWriter, writeArchive } from './writeArchive';
+
+type BackupContents = {
+  documentCount: number;
+  /** The documents that were left out. */
+  damagedTitles: string[];
+};
+
+export type Backup = BackupContents & { uri: FileUri; byteCount: number };
+
+/** Writes the whole library to one zip in the cache, to be shared or saved from there. */
+export function backUpLibrary(options: TransferOptions): AppThunk<Promise<Backup>> {
+  return async (dispatch, getState, services) => {
+    const { files, system } = services;
+    await dispatch(discardBackup());
+    const countBytes = await beginTransfer(
+      files,
+      await sizeOfFolders(files, selectCards(getState())),
+      options,
+    );
+
+    const uri = files.cacheUri(`${BACKUP_FOLDER}/Dogear backup ${dayOf(system.now())}.zip`);
+    const contents = await writeArchive(services, { uri, countBytes }, (archive) =>
+      dispatch(addLibrary(archive)),
+    );
+    return { ...contents, uri, byteCount: (await files.sizeOf(uri)) ?? 0 };
+  };
+}
+
+function addLibrary(archive: ArchiveWriter): AppThunk<Promise<BackupContents>> {
+  return async (dispatch, getState) => {
+    const documents: DocumentHeading[] = [];
+    const damagedTitles: string[] = [];
+    for (const { id, title } of selectCards(getState())) {
+      const heading = await dispatch(addDocument(archive, id));
+      if (heading) documents.push(heading);
+      else damagedTitles.push(title);
+    }
+
+    const signatures = selectSignatures(getState());
+    for (const { imageUri } of signatures) await archive.addFile(imageUri);
+
+    const settings = settingsSchema.parse(selectSettings(getState()));
+    const manifest: Manifest = { version: FORMAT_VERSION, documents, signatures, settings };
+    await archive.addRecord(MANIFEST_NAME, manifest);
+    return { documentCount: documents.length, damagedTitles };
+  };
+}
+
+/** In the write queue, so that no save replaces a file between reading the record and copying that file. */
+function addDocument(archive: ArchiveWriter, id: string): AppThunk<Promise<DocumentHeading | null>> {
+  return (_dispatch, _getState, services) =>
+    services.writeQueue(async () => {
+      const document = await readIntactDocument(services, id);
+      if (!document) return null;
+      await archive.addRecord(recordNameOf(id), document);
+      for (const path of filesOf(document)) await archive.addFile(path);
+      return { id, title: document.title, updatedAt: document.updatedAt };
+    });
+}
+
+async function sizeOfFolders(files: Files, cards: DocumentCard[]): Promise<number> {
+  let byteCount = 0;
+  for (const folder of cards.map(({ id }) => folderOf(id))) {
+    for (const name of await files.list(files.libraryUri(folder))) {
+      byteCount += (await files.sizeOf(files.libraryUri(`${folder}/${name}`))) ?? 0;
+    }
+  }
+  return byteCount;
+}

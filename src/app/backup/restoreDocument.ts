@@ -1,0 +1,96 @@
+import { createNextState } from '@reduxjs/toolkit';
+
+import type { FileWriter } from '../../device/files';
+import type { AppThunk } from '../core/store';
+import { withDocumentFolder } from '../documents/addPages';
+import { putDocument } from '../documents/changeDocument';
+import { filesOf, folderOf } from '../documents/documentFiles';
+import { selectCard } from '../documents/librarySlice';
+import type { Document } from '../documents/records';
+import { MAX_TITLE_LENGTH } from '../documents/titles';
+import { backedUpDocumentSchema, type DocumentHeading, recordNameOf } from './format';
+import type { ArchiveReader } from './readArchive';
+import { readIntactDocument } from './readIntactDocument';
+import { checkPlainName, refusal } from './refusal';
+import type { CountBytes } from './transfer';
+
+const COPY_SUFFIX = ' (restored)';
+
+export type Restoration = { archive: ArchiveReader; countBytes: CountBytes };
+
+/**
+ * The id that a backup's document gets here, or null when the library has it already, as new or newer.
+ * Nothing is ever replaced, because an older version may hold work that the backup lacks. So next to an older
+ * or damaged version it becomes a copy, whose id is the same each time that this backup is restored.
+ */
+export function chooseRestoredId({ id, updatedAt }: DocumentHeading): AppThunk<Promise<string | null>> {
+  return async (_dispatch, getState, services) => {
+    checkPlainName(id);
+    for (const candidate of [id, `${id}-${Date.parse(updatedAt)}`]) {
+      if (!selectCard(getState(), candidate)) return candidate;
+      const own = await services.writeQueue(() => readIntactDocument(services, candidate));
+      if (own && own.updatedAt >= updatedAt) break;
+    }
+    return null;
+  };
+}
+
+/** Adds a backup's document to the library as `restoredId`. A rejection leaves nothing behind. */
+export function restoreDocument(
+  restoration: Restoration,
+  id: string,
+  restoredId: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { files }) => {
+    const backedUp = await restoration.archive.readRecord(recordNameOf(id), backedUpDocumentSchema);
+    if (backedUp.id !== id) throw refusal('damaged');
+    const names = [...filesOf(backedUp)].map((path) => nameInFolder(path, folderOf(id)));
+
+    await dispatch(
+      withDocumentFolder(restoredId, async () => {
+        for (const name of names) {
+          const writer = await files.openWriter(files.libraryUri(`${folderOf(restoredId)}/${name}`));
+          await unpackInto(writer, restoration, `${folderOf(id)}/${name}`).finally(writer.close);
+        }
+        await dispatch(putDocument(restoredId === id ? backedUp : copyOf(backedUp, restoredId)));
+      }),
+    );
+  };
+}
+
+/** A file's name. Refuses a path that leads anywhere but straight into `folder`. */
+function nameInFolder(path: string, folder: string): string {
+  if (!path.startsWith(`${folder}/`)) throw refusal('unsafe');
+  const name = path.slice(`${folder}/`.length);
+  checkPlainName(name);
+  return name;
+}
+
+function unpackInto(writer: FileWriter, { archive, countBytes }: Restoration, path: string): Promise<void> {
+  return archive.unpack(path, async (chunk) => {
+    await writer.append(chunk);
+    await countBytes(chunk.length);
+  });
+}
+
+function copyOf(document: Document, id: string): Document {
+  const move = (path: string): string => path.replace(folderOf(document.id), folderOf(id));
+
+  return createNextState(document, (copy) => {
+    copy.id = id;
+    copy.title = [...copy.title].slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
+    for (const page of copy.pages) {
+      page.sourceUri = move(page.sourceUri);
+      if (page.kind === 'pdf') continue;
+      page.renderedUri = move(page.renderedUri);
+      page.thumbnailUri = move(page.thumbnailUri);
+    }
+    for (const pdf of copy.pdfs) {
+      pdf.originalUri = move(pdf.originalUri);
+      pdf.workingUri = move(pdf.workingUri);
+    }
+    for (const material of [copy.summary, ...copy.translations, ...copy.quizzes]) {
+      if (material) material.documentId = id;
+    }
+  });
+}

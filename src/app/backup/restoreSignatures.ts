@@ -1,0 +1,29 @@
+import { ignoreFailure } from '../../lib/errors';
+import type { AppThunk } from '../core/store';
+import { deleteSignature } from '../signatures/deleteSignature';
+import { addSignature } from '../signatures/saveSignature';
+import { selectSignatures, type Signature } from '../signatures/signaturesSlice';
+import type { ArchiveReader } from './readArchive';
+import { checkPlainName } from './refusal';
+
+/** Adds a backup's signatures before `work` adds the pages that bear them. A rejection takes them out again. */
+export function withRestoredSignatures<Result>(
+  archive: ArchiveReader,
+  signatures: Signature[],
+  work: () => Promise<Result>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    const ownIds = selectSignatures(getState()).map(({ id }) => id);
+    const added: Signature[] = [];
+    try {
+      for (const signature of signatures.filter(({ id }) => !ownIds.includes(id))) {
+        checkPlainName(signature.id);
+        added.push(await dispatch(addSignature(signature, await archive.readBytes(signature.imageUri))));
+      }
+      return await work();
+    } catch (error) {
+      for (const signature of added) await dispatch(deleteSignature(signature)).catch(ignoreFailure);
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,13 @@
+import fc from 'fast-check';
+import zlib from 'node:zlib';
+
+import { crc32 } from './crc32';
+
+test('the checksum is zlib’s, wherever the bytes are split', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.nat(300), (bytes, split) => {
+      expect(crc32(bytes.subarray(split), crc32(bytes.subarray(0, split)))).toBe(zlib.crc32(bytes));
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,27 @@
+import type { RestoreReport } from '../../../app/backup/restoreBackup';
+import type { Report } from '../../../components/imports/importReport';
+import { countOf } from '../../../lib/amounts';
+
+export function describeRestore(report: RestoreReport): Report {
+  const { addedCount, copyCount, keptCount, damagedTitles } = report;
+  const paragraphs = [
+    addedCount > 0 && `Added ${countOf(addedCount, 'document')} to your library.`,
+    copyCount > 0 &&
+      `This phone has an older or damaged version of ${countOf(copyCount, 'document')}. Both versions are kept, and the backup’s is marked “(restored)”.`,
+    keptCount > 0 && `Skipped ${countOf(keptCount, 'document')} that you already have, as new or newer.`,
+    damagedTitles.length > 0 && `Damaged in this backup, and left out: ${quoteTitles(damagedTitles)}.`,
+  ];
+  return {
+    title: titleOf(report),
+    message: paragraphs.filter(Boolean).join('\n\n') || 'This backup holds no documents.',
+  };
+}
+
+export function quoteTitles(titles: string[]): string {
+  return titles.map((title) => `“${title}”`).join(', ');
+}
+
+function titleOf({ addedCount, damagedTitles }: RestoreReport): string {
+  if (addedCount === 0) return 'No documents added';
+  return damagedTitles.length > 0 ? 'Partly restored' : 'Backup restored';
+}
