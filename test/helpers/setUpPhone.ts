@@ -1,7 +1,11 @@
 import { configure } from '@testing-library/react-native';
+import { TextDecoder } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The WebAssembly builds of Skia and PDFium decode UTF-16, which Expo's TextDecoder cannot.
+Object.assign(globalThis, { TextDecoder });
 
 // Tests wait for real rendering, printing and OCR.
 configure({ asyncUtilTimeout: 30_000 });

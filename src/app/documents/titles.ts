@@ -1,4 +1,5 @@
 import type { System } from '../../device/system';
+import { formatMoment } from '../../lib/formatDates';
 
 export const MAX_TITLE_LENGTH = 120;
 
@@ -24,10 +25,5 @@ export function titleOfFile(fileName: string): string {
 
 /** Such as "Scan 7 Jan 2027, 14:05". */
 export function datedTitle(system: System, origin: 'Scan' | 'Photos'): string {
-  const { languageTag } = system.locale();
-  // The word is English, so the date is too: an Arabic date after it would be laid out in pieces.
-  const locale = languageTag.startsWith('en') ? languageTag : 'en-GB';
-  const day = system.now().toLocaleDateString(locale, { day: 'numeric', month: 'short', year: 'numeric' });
-  const time = system.now().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
-  return tidyTitle(`${origin} ${day}, ${time}`);
+  return `${origin} ${formatMoment(system.now())}`;
 }
