@@ -34,7 +34,7 @@ const SHORT_SIDE = 320;
 const STROKE_RADIUS = 2;
 const INK_RADIUS = 1;
 /** Few enough to walk through in JavaScript. */
-const PAPER_PIXELS = 40_000;
+export const PAPER_PIXELS = 40_000;
 
 export function measureLighting(skia: SkiaApi, photo: SkImage): Lighting {
   return withTemporaries((temporary) => {

@@ -4,10 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useProvided } from '../../../components/common/hooks/useProvided';
 import type { Point, Rect } from '../../../lib/geometry';
 import { sizes } from '../../../styles/theme';
 import type { Draggable } from '../hooks/useDraggable';
 import { onStage } from '../logic/frame';
+import { ZoomContext } from './Zoomable';
 
 /** `area`, `move` and `onHold` are worklets. Places and shifts are in fractions of the page. */
 type DragTargetProps<Shape> = {
@@ -40,6 +42,7 @@ export default function DragTarget<Shape>({
   children,
 }: DragTargetProps<Shape>): ReactElement {
   const { live, frame, onDrop } = draggable;
+  const zoom = useProvided(ZoomContext);
   const grab = useSharedValue<{ shape: Shape; finger: Point } | null>(null);
 
   const pan = Gesture.Pan()
@@ -53,9 +56,10 @@ export default function DragTarget<Shape>({
     .onUpdate(({ absoluteX, absoluteY }) => {
       const start = grab.get();
       if (!start) return;
+      const { scale } = zoom.get();
       const shift = {
-        x: (absoluteX - start.finger.x) / frame.width,
-        y: (absoluteY - start.finger.y) / frame.height,
+        x: (absoluteX - start.finger.x) / (frame.width * scale),
+        y: (absoluteY - start.finger.y) / (frame.height * scale),
       };
       live.set(move(start.shape, shift));
     })

@@ -45,7 +45,6 @@ export default function PlacedOverlay({ overlay, editor, frame }: PlacedOverlayP
   });
 
   const label = overlay.type === 'text' ? `Text: ${overlay.text}` : 'Placed signature';
-  const canMove = editor.tool !== 'crop' && editor.tool !== 'typing';
   return (
     <>
       <View style={[styles.page, frame]}>
@@ -54,7 +53,7 @@ export default function PlacedOverlay({ overlay, editor, frame }: PlacedOverlayP
           {isSelected && <View style={styles.selection} />}
         </Animated.View>
       </View>
-      {canMove && (
+      {editor.canArrange && (
         <DragTarget label={label} draggable={draggable} area={wholeArea} move={moveRect} onTap={handleTap} />
       )}
       {isSelected && overlay.type === 'signature' && (

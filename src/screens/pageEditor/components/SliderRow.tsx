@@ -22,12 +22,14 @@ export default function SliderRow({
   onSlide,
   onRelease,
 }: SliderRowProps): ReactElement {
+  // The slider takes a value of 0 for no value, so its positions count from 1.
+  const offset = 1 - range.min;
   // Handing the slider its own values back while it moves would make its thumb jitter.
   const [valueAtGrab, setValueAtGrab] = useState<number | null>(null);
 
-  function handleRelease(released: number): void {
+  function handleRelease(position: number): void {
     setValueAtGrab(null);
-    onRelease(released);
+    onRelease(position - offset);
   }
 
   return (
@@ -38,12 +40,12 @@ export default function SliderRow({
       <Slider
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        minimumValue={range.min}
-        maximumValue={range.max}
+        minimumValue={range.min + offset}
+        maximumValue={range.max + offset}
         step={1}
-        value={valueAtGrab ?? value}
+        value={(valueAtGrab ?? value) + offset}
         onSlidingStart={() => setValueAtGrab(value)}
-        onValueChange={onSlide}
+        onValueChange={(position) => onSlide(position - offset)}
         onSlidingComplete={handleRelease}
         tapToSeek
         minimumTrackTintColor={colors.primary}

@@ -12,8 +12,12 @@ import CropLayer from './CropLayer';
 import FilteredPage from './FilteredPage';
 import PlacedOverlay from './PlacedOverlay';
 import StraightenLayer from './StraightenLayer';
+import Zoomable from './Zoomable';
 
 type StageProps = { editor: Editor; preview: Preview };
+
+/** A phone set to Arabic mirrors layouts, and a page must not be mirrored with them. */
+const UNMIRRORED = { direction: 'ltr' } as const;
 
 /** The page, as large as it fits, under the handles of the chosen tool. */
 export default function Stage({ editor, preview }: StageProps): ReactElement {
@@ -22,9 +26,13 @@ export default function Stage({ editor, preview }: StageProps): ReactElement {
   const frame = stage && fitFrame(pageSize(editor.page.sourceSize, preview.edits), extent, stage);
 
   return (
-    <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+    <View
+      testID="stage"
+      style={[styles.stage, UNMIRRORED]}
+      onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+    >
       {frame && (
-        <>
+        <Zoomable size={stage} isEnabled={editor.canArrange} itemCount={editor.edits.overlays.length}>
           <View accessible role="img" aria-label="Page being edited" style={[styles.page, frame]}>
             <FilteredPage preview={preview} size={frame} />
           </View>
@@ -35,14 +43,13 @@ export default function Stage({ editor, preview }: StageProps): ReactElement {
           {editor.tool === 'straighten' && (
             <StraightenLayer editor={editor} preview={preview} frame={frame} />
           )}
-        </>
+        </Zoomable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A phone set to Arabic mirrors layouts, and a page must not be mirrored with them.
-  stage: { flex: 1, direction: 'ltr', overflow: 'hidden' },
+  stage: { flex: 1, overflow: 'hidden' },
   page: { position: 'absolute' },
 });

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Blend from 'lucide-react-native/icons/blend';
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
-import Scan from 'lucide-react-native/icons/scan';
 import Signature from 'lucide-react-native/icons/signature';
 import Type from 'lucide-react-native/icons/type';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export default function ToolRow({ editor }: ToolRowProps): ReactElement {
       contentContainerStyle={styles.buttons}
     >
       <ToolButton
-        icon={Scan}
+        icon={VectorSquare}
         label="Straighten"
         isChosen={tool === 'straighten'}
         onPress={() => chooseTool('straighten')}
@@ -73,10 +73,11 @@ function ToolButton({ icon: Icon, label, isChosen = false, onPress }: ToolButton
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.divider },
-  buttons: { flexGrow: 1, padding: spacing.sm },
-  button: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs / 2 },
+  buttons: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  button: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
   icon: {
-    paddingHorizontal: spacing.md,
+    width: sizes.target,
+    alignItems: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
     backgroundColor: colors.card,

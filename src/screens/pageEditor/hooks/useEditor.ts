@@ -22,6 +22,8 @@ export type Editor = {
   size: Size;
   tool: Tool;
   selected: Overlay | undefined;
+  /** Whether overlays can be dragged, and the page zoomed. */
+  canArrange: boolean;
   canUndo: boolean;
   chooseTool: (tool: Tool, selectedId?: string) => void;
   /** Shows a change without making it an undo step yet. */
@@ -36,6 +38,8 @@ export function useEditor(page: ImagePage, typesetter: Typesetter): Editor {
   const [choice, setChoice] = useState<{ tool: Tool; selectedId?: string }>({ tool: 'filters' });
   const measures = { sourceSize: page.sourceSize, typesetter };
   const selected = history.shown.overlays.find(({ id }) => id === choice.selectedId);
+  // Undo can take away the text that is being typed.
+  const tool = choice.tool === 'typing' && !selected ? 'text' : choice.tool;
 
   function commit(change: Change): void {
     setHistory((latest) => commitEdits(latest, change(latest.shown)));
@@ -46,9 +50,9 @@ export function useEditor(page: ImagePage, typesetter: Typesetter): Editor {
     measures,
     edits: history.shown,
     size: pageSize(page.sourceSize, history.shown),
-    // Undo can take away the text that is being typed.
-    tool: choice.tool === 'typing' && !selected ? 'text' : choice.tool,
+    tool,
     selected,
+    canArrange: tool === 'filters' || tool === 'text' || tool === 'signature',
     canUndo: canUndo(history),
     chooseTool: (tool, selectedId) => setChoice({ tool, selectedId }),
     preview: (change) => setHistory((latest) => ({ ...latest, shown: change(latest.shown) })),
