@@ -28,20 +28,22 @@ export function markChanges(original: string, improved: string): Passage[] {
     }
   }
 
+  const ends = [...starts.slice(1), { original: originalWords.length, improved: improvedWords.length }];
   return starts.map((start, index) => {
-    const end = starts.at(index + 1);
+    const end = ends[index];
     return {
-      original: markUnkept(original, originalWords.slice(start.original, end?.original), kept),
-      improved: markUnkept(improved, improvedWords.slice(start.improved, end?.improved), kept),
+      original: markUnkept(original, originalWords.slice(start.original, end.original), kept),
+      improved: markUnkept(improved, improvedWords.slice(start.improved, end.improved), kept),
     };
   });
 }
 
 function markUnkept(wholeText: string, words: Word[], kept: Set<Word>): MarkedText {
-  const offset = words.at(0)?.start ?? 0;
+  if (words.length === 0) return { text: '', marks: [] };
+  const offset = words[0].start;
   const changes = rangesOf(words.filter((word) => !kept.has(word)));
   return {
-    text: wholeText.slice(offset, words.at(-1)?.end ?? 0),
+    text: wholeText.slice(offset, words[words.length - 1].end),
     marks: changes.map(({ start, end }) => ({ start: start - offset, end: end - offset })),
   };
 }

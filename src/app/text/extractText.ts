@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 import { pageGeometrySchema } from '../../imaging/edits';
 import { explain, ignoreFailure } from '../../lib/errors';
+import { joinWrappedLines } from '../../lib/joinWrappedLines';
 import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import { openDocument } from '../documents/openDocument';
+import { selectDocument } from '../documents/openDocumentsSlice';
 import type { Document, Page } from '../documents/records';
 import { defineJob } from '../jobs/defineJob';
 import type { JobRun } from '../jobs/jobRun';
@@ -40,8 +42,9 @@ export const extractionJob = defineJob({
 
 /** Reads the pages that have no text yet, or only outdated text that the user has not worked on. */
 export function extractText(documentId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const document = await dispatch(openDocument(documentId));
+  return async (dispatch, getState) => {
+    // An open document needs no waiting for, so its pages are pending from the moment of the tap.
+    const document = selectDocument(getState(), documentId) ?? (await dispatch(openDocument(documentId)));
     const pages = unreadPages(document);
     if (pages.length > 0) await dispatch(extractPages(document, pages));
   };
@@ -100,7 +103,12 @@ function saveReading(
 ): AppThunk<Promise<Document>> {
   return (dispatch, _getState, { system }) => {
     const geometry = sentPage.kind === 'image' ? pageGeometrySchema.parse(sentPage.edits) : null;
-    const change = { rawText: text, improvedText: null, isEdited: false, reading: { ...found, geometry } };
+    const change = {
+      rawText: joinWrappedLines(text),
+      improvedText: null,
+      isEdited: false,
+      reading: { ...found, geometry },
+    };
     return dispatch(
       changeDocument(documentId, (draft) => {
         if (waitingPage(draft, request)) reviseText(draftText(draft, request.pageId), change, system.now());

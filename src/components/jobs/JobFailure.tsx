@@ -1,10 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { colors, radii, spacing } from '../../styles/theme';
 import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
+import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 
 type JobFailureProps = {
@@ -24,31 +24,31 @@ export default function JobFailure({
 }: JobFailureProps): ReactElement {
   return (
     <View style={styles.failure}>
-      <View style={styles.statement}>
-        <CircleAlert size={sizes.smallIcon} color={colors.danger} />
-        <View accessible role="alert" aria-live="polite" style={styles.texts}>
-          <Text variant="strongLabel" tone="danger">
-            {reason}
+      <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <Text variant="label" tone="danger">
+          {reason}
+        </Text>
+        {note !== null && (
+          <Text variant="caption" tone="supporting">
+            {note}
           </Text>
-          {note !== null && <Text tone="supporting">{note}</Text>}
-        </View>
+        )}
       </View>
-      <ButtonRow>
-        <Button label="Dismiss" variant="neutral" isCompact onPress={onDismiss} style={styles.dismiss} />
-        <Button label="Retry" isCompact isDisabled={!canRetry} onPress={onRetry} />
-      </ButtonRow>
+      <Button label="Retry" isCompact isDisabled={!canRetry} onPress={onRetry} style={styles.retry} />
+      <IconButton icon={X} label="Dismiss" tone="supporting" onPress={onDismiss} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   failure: {
-    gap: spacing.md,
-    padding: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radii.lg,
     backgroundColor: colors.dangerTint,
   },
-  statement: { flexDirection: 'row', gap: spacing.sm },
-  texts: { flex: 1 },
-  dismiss: { backgroundColor: colors.card },
+  texts: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  retry: { paddingHorizontal: spacing.lg },
 });

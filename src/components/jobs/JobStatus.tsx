@@ -54,9 +54,7 @@ export default function JobStatus({
     <View style={style}>
       <JobFailure
         reason={error}
-        note={
-          isPartlyDone ? `${finishedSteps} of ${totalSteps} ${unit} done. Retry does only the rest.` : null
-        }
+        note={isPartlyDone ? `${finishedSteps} of ${totalSteps} ${unit} done` : null}
         canRetry={canRetry}
         onRetry={() => void dispatch(definition.retry(documentId))}
         onDismiss={() => void dispatch(forgetJob(id))}

@@ -1,20 +1,17 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 
-import { useAppDispatch } from '../../../app/core/hooks';
 import type { Document } from '../../../app/documents/records';
-import { extractionJob, extractText } from '../../../app/text/extractText';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
 import ScreenBody from '../../../components/common/ScreenBody';
-import JobButton from '../../../components/jobs/JobButton';
+import ExtractTextButton from '../../../components/study/ExtractTextButton';
 import { useAppNavigation } from '../../../navigation/routes';
 import TextJobs from './TextJobs';
 
 type NoTextProps = { document: Document };
 
 export default function NoText({ document: { id: documentId, pages } }: NoTextProps): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
   if (pages.length === 0) {
@@ -25,19 +22,10 @@ export default function NoText({ document: { id: documentId, pages } }: NoTextPr
     );
   }
 
-  const extractButton = (
-    <JobButton
-      job={extractionJob}
-      documentId={documentId}
-      label="Extract text"
-      icon={ScanText}
-      onPress={() => void dispatch(extractText(documentId))}
-    />
-  );
   return (
     <>
       <TextJobs documentId={documentId} />
-      <ScreenBody footer={extractButton}>
+      <ScreenBody footer={<ExtractTextButton documentId={documentId} />}>
         <EmptyState
           icon={ScanText}
           title="No text yet"
