@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import AddAsImageScreen from '../screens/addAsImage/AddAsImageScreen';
@@ -20,16 +23,28 @@ import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.page },
+  // From iOS 26, a swipe anywhere goes back, which would take drags away from pages, sliders and handles.
+  fullScreenGestureEnabled: false,
+};
+
 export default function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Capture" component={CaptureScreen} />
+      <Stack.Screen
+        name="Capture"
+        component={CaptureScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
       <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="PagePreview" component={PagePreviewScreen} />
-      <Stack.Screen name="PageEditor" component={PageEditorScreen} />
+      {/* Crop handles lie at the edge where the swipe back begins. */}
+      <Stack.Screen name="PageEditor" component={PageEditorScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="AddAsImage" component={AddAsImageScreen} />
       <Stack.Screen name="TextEditor" component={TextEditorScreen} />
       <Stack.Screen name="QuizPractice" component={QuizPracticeScreen} />

@@ -15,7 +15,7 @@ export default function Dialog({ title, message, onDismiss, children }: DialogPr
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay onDismiss={onDismiss}>
+    <Overlay title={title} onDismiss={onDismiss}>
       <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View role="dialog" style={styles.dialog}>
           <ScrollView

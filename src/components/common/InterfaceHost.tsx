@@ -1,4 +1,4 @@
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useCallback, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import ConfirmDialog from './ConfirmDialog';
@@ -21,6 +21,9 @@ export default function InterfaceHost({ children }: InterfaceHostProps): ReactEl
     (question) => new Promise((resolve) => setOpen({ question, resolve })),
     [],
   );
+
+  // A question that another one replaces counts as declined, so whoever asked it does not wait for ever.
+  useEffect(() => () => open?.resolve(false), [open]);
 
   function handleAnswer(isConfirmed: boolean): void {
     setOpen(null);

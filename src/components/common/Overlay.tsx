@@ -1,20 +1,19 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
-import type { ReactNode } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, durations } from '../../styles/theme';
 import { useProvided } from './hooks/useProvided';
 import { LayersContext } from './OverlayHost';
 
 type OverlayProps = {
+  /** What a screen reader announces when it opens. */
+  title: string;
   /** Called for a tap outside, Android's back button and VoiceOver's escape. Without it they do nothing. */
   onDismiss?: () => void;
   children: ReactNode;
 };
 
-/** Shows its children in the OverlayHost, over a dimmed app, for as long as it is mounted. */
-export default function Overlay({ onDismiss, children }: OverlayProps): null {
+/** Shows its children in the OverlayHost for as long as it is mounted. */
+export default function Overlay({ title, onDismiss, children }: OverlayProps): null {
   const layers = useProvided(LayersContext);
   const id = useId();
 
@@ -28,19 +27,19 @@ export default function Overlay({ onDismiss, children }: OverlayProps): null {
     const handleTapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss?.());
     layers.show(
       id,
-      <Animated.View
-        entering={FadeIn.duration(durations.fade)}
-        exiting={FadeOut.duration(durations.fade)}
-        onAccessibilityEscape={onDismiss}
-        style={styles.backdrop}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable aria-hidden onPress={handleTapOutside} style={StyleSheet.absoluteFill} />
-          {children}
-        </KeyboardAvoidingView>
-      </Animated.View>,
+      <View collapsable={false} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={handleTapOutside}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>,
     );
   }, [layers, id, onDismiss, children]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const handleBack = useEffectEvent(() => {
     onDismiss?.();
@@ -53,8 +52,3 @@ export default function Overlay({ onDismiss, children }: OverlayProps): null {
 
   return null;
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  fill: { flex: 1 },
-});

@@ -1,12 +1,17 @@
-import { createContext, useMemo, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors, durations } from '../../styles/theme';
+import AboveKeyboard from './AboveKeyboard';
 
 type Layers = { show: (id: string, content: ReactNode) => void; hide: (id: string) => void };
 
 type OverlayHostProps = { children: ReactNode };
 
 export const LayersContext = createContext<Layers | null>(null);
+
+const FADE = { transitionProperty: 'opacity', transitionDuration: durations.fade } as const;
 
 /**
  * Draws sheets and dialogs above the app as plain views. React Native's Modal would not do: while one is
@@ -21,23 +26,39 @@ export default function OverlayHost({ children }: OverlayHostProps): ReactElemen
     }),
     [],
   );
+  const isCovered = contents.size > 0;
 
   // Screen readers reach only what is on top.
   return (
     <LayersContext value={layers}>
-      <View collapsable={false} aria-hidden={contents.size > 0} style={styles.app}>
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         {children}
       </View>
-      {[...contents].map(([id, content], index) => (
-        <View key={id} collapsable={false} aria-hidden={index < contents.size - 1} style={styles.layer}>
-          {content}
+      {/* These two outlive each dialog, so nothing flickers or slips under the keyboard between two in a row. */}
+      <Animated.View
+        style={[styles.layer, styles.dimmed, styles.untouchable, FADE, { opacity: isCovered ? 1 : 0 }]}
+      />
+      <AboveKeyboard style={[styles.layer, !isCovered && styles.untouchable]}>
+        <View style={styles.fill}>
+          {[...contents].map(([id, content], index) => (
+            <View
+              key={id}
+              collapsable={false}
+              aria-hidden={index < contents.size - 1}
+              style={[styles.layer, index > 0 && styles.dimmed]}
+            >
+              {content}
+            </View>
+          ))}
         </View>
-      ))}
+      </AboveKeyboard>
     </LayersContext>
   );
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
+  fill: { flex: 1 },
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  dimmed: { backgroundColor: colors.backdrop },
+  untouchable: { pointerEvents: 'none' },
 });

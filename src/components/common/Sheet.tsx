@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, radii, spacing } from '../../styles/theme';
@@ -18,6 +18,13 @@ type SheetProps = {
   children: ReactNode;
 };
 
+// A transform rather than a layout animation, which would end where the sheet was before the keyboard rose.
+const RISE: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ translateY: '100%' }] }, to: { transform: [{ translateY: '0%' }] } },
+  animationDuration: durations.slide,
+  animationTimingFunction: 'ease-out',
+};
+
 /** A panel that rises from the bottom edge. It is open for as long as it is mounted. */
 export default function Sheet({
   title,
@@ -27,14 +34,14 @@ export default function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Overlay onDismiss={onClose}>
+    <Overlay title={title} onDismiss={onClose}>
       <View style={[styles.space, { minHeight: insets.top + spacing.lg }]} />
       <Animated.View
         role="dialog"
-        entering={SlideInDown.duration(durations.slide)}
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+        style={[styles.sheet, !isMotionReduced && RISE, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.header}>
           <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>

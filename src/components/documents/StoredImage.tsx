@@ -15,11 +15,15 @@ export default function StoredImage({ uri, ...imageProps }: StoredImageProps): R
   return (
     <Image
       source={{ uri: files.libraryUri(uri) }}
-      // A disk cache would keep a copy of a page after it has been deleted.
-      cachePolicy="memory"
+      // The files are local, so a cache would only hold on to memory, and to pages that have been deleted.
+      cachePolicy="none"
       contentFit="contain"
-      style={StyleSheet.absoluteFill}
+      style={styles.image}
       {...imageProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -24,7 +24,7 @@ export default function ImportDialog({ step }: ImportDialogProps): ReactElement 
       return (
         <PromptDialog
           title="This PDF is locked"
-          message="Enter its password once. Dogear doesn’t keep it."
+          message="You’ll only need its password this once. Dogear doesn’t keep it."
           label="Password"
           initialError={step.wasWrong ? 'Wrong password. Try again.' : null}
           confirmLabel="Unlock"

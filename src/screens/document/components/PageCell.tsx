@@ -45,7 +45,7 @@ export default function PageCell({
         <PageThumbnail page={page} bounds={pictureSize} />
       </Touchable>
       <View style={styles.caption}>
-        <Text aria-hidden variant="cardTitle" numberOfLines={1} style={styles.number}>
+        <Text aria-hidden variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.number}>
           {pageNumber}
         </Text>
         <IconButton

@@ -16,7 +16,7 @@ import Touchable from '../../../components/common/Touchable';
 import PageThumbnail from '../../../components/documents/PageThumbnail';
 import { countOf } from '../../../lib/amounts';
 import { colors, radii, sizes, spacing } from '../../../styles/theme';
-import { badgesOf, describeDay } from '../logic/cardFacts';
+import { badgesOf, describeDay, describeMatch } from '../logic/cardFacts';
 
 type LibraryCardProps = {
   card: DocumentCard;

@@ -1,10 +1,11 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/common/Card';
 import ChipRow from '../../../components/common/ChipRow';
 import Text from '../../../components/common/Text';
-import { spacing } from '../../../styles/theme';
+import { colors, sizes, spacing } from '../../../styles/theme';
 import type { SortOrder } from '../logic/sortCards';
 import SearchField from './SearchField';
 
@@ -36,6 +37,7 @@ export default function ListControls({
         <Text variant="label" tone="supporting" style={styles.status}>
           {status}
         </Text>
+        <ArrowUpDown size={sizes.smallIcon} color={colors.muted} />
         <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import type { DocumentCard } from '../../../app/documents/cards';
 import type { PageMatch } from '../../../app/search/query';
 import { dayOf, daysBetween } from '../../../lib/calendarDays';
+import { formatDay } from '../../../lib/formatDates';
 
 const BADGES = [
   { label: 'Text', field: 'hasText' },
@@ -24,5 +25,5 @@ export function describeDay(date: Date, now: Date): string {
   const daysAgo = daysBetween(dayOf(date), dayOf(now));
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
-  return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+  return formatDay(date);
 }

@@ -1,0 +1,196 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectShots } from '../../src/app/scan/scanSlice';
+import { importFromFiles, takeShots } from '../helpers/libraryActions';
+import { openLibrary, openPageGrid, takePhotos } from '../helpers/libraryScreens';
+import { openApp, restartApp, tap } from '../helpers/openApp';
+import { buildPdf } from '../helpers/pdfs';
+import { addDocument } from '../helpers/testDocuments';
+import { TestPhone } from '../helpers/testPhone';
+import { plainPhoto } from '../helpers/testPhotos';
+
+const JUNK = Uint8Array.of(1, 2, 3);
+
+async function openCamera({ hasPermission = true } = {}) {
+  const phone = new TestPhone();
+  phone.camera.hasPermission = hasPermission;
+  await openApp(phone);
+  await tap('Scan');
+  return phone;
+}
+
+describe('the camera', () => {
+  test('adds its pages to the open document', async () => {
+    await openPageGrid({ pageCount: 2 });
+    await tap('Add pages');
+    await tap('Scan');
+
+    await takePhotos(1);
+    await tap('Done');
+
+    expect(await screen.findByLabelText('Edit page 3')).toBeVisible();
+  });
+
+  test('has a torch', async () => {
+    await openCamera();
+
+    await tap('Turn torch on');
+
+    expect(screen.getByTestId('viewfinder')).toHaveProp('isTorchOn', true);
+  });
+
+  test('lets a shot be removed from the tray', async () => {
+    await openCamera();
+    await takePhotos(2);
+
+    await tap('Remove page 1');
+    await tap('Remove');
+
+    expect(await screen.findByText('1 of 50 pages')).toBeVisible();
+  });
+
+  test('lets a shot be rotated in the tray', async () => {
+    const phone = await openCamera();
+    await takePhotos(1);
+    await tap('Page 1');
+
+    await tap('Rotate');
+    await screen.findByRole('button', { name: 'Rotate', busy: false });
+
+    const [shot] = selectShots((await phone.launch()).getState());
+    expect(shot.page?.edits.rotation).toBe(90);
+  });
+
+  test('keeps its shots when the user thinks better of leaving', async () => {
+    await openCamera();
+    await takePhotos(1);
+
+    await tap('Close camera');
+    await tap('Keep scanning');
+
+    expect(screen.getByText('1 of 50 pages')).toBeVisible();
+  });
+
+  test('leaves no file behind once its shots are discarded', async () => {
+    const phone = await openCamera();
+    await takePhotos(1);
+
+    await tap('Close camera');
+    await tap('Discard');
+
+    await screen.findByText('No documents yet');
+    expect(phone.disk.listFiles()).toEqual([]);
+  });
+
+  test('stops at a document’s 200th page, and says why', async () => {
+    const phone = new TestPhone();
+    const reader = { name: 'Reader.pdf', bytes: await buildPdf(Array(199).fill('')) };
+    await importFromFiles(phone, await phone.launch(), reader);
+    await openApp(phone);
+    for (const name of ['Reader', 'Add pages', 'Scan']) await tap(name);
+
+    await takePhotos(1);
+
+    expect(screen.getByText(/A document can hold 200 pages/)).toBeVisible();
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+});
+
+describe('without camera permission', () => {
+  test('the phone’s settings can be opened', async () => {
+    const phone = await openCamera({ hasPermission: false });
+
+    await tap('Open settings');
+
+    expect(phone.hasOpenedSettings).toBe(true);
+  });
+
+  test('the gallery still makes a document', async () => {
+    const phone = await openCamera({ hasPermission: false });
+    phone.pickers.photos = [await plainPhoto()];
+
+    await tap('Choose from Gallery');
+
+    expect(await screen.findByLabelText('Edit page 1')).toBeVisible();
+  });
+});
+
+describe('an interrupted scan', () => {
+  test('is offered back at the next launch', async () => {
+    const phone = await openCamera();
+    await takePhotos(2);
+
+    await restartApp(phone);
+    await tap('Continue your scan');
+
+    expect(await screen.findByText('2 of 50 pages')).toBeVisible();
+  });
+
+  test('is not mixed into a scan for another document', async () => {
+    const phone = new TestPhone();
+    const store = await phone.launch();
+    await addDocument(store, { title: 'Biology' });
+    await takeShots(phone, store, 1);
+    await openApp(phone);
+
+    for (const name of ['Biology', 'Add pages', 'Scan']) await tap(name);
+
+    expect(screen.getByText('Finish your last scan first')).toBeVisible();
+  });
+});
+
+describe('an import', () => {
+  test('names the photo that it could not read', async () => {
+    const { phone } = await openLibrary();
+    phone.pickers.photos = [{ name: 'IMG_7.jpg', bytes: JUNK }, await plainPhoto()];
+
+    await tap('Gallery');
+
+    expect(await screen.findByText('Only 1 photo added')).toBeVisible();
+    expect(screen.getByText('Dogear couldn’t read IMG_7.jpg.')).toBeVisible();
+  });
+
+  test('explains a refused gallery', async () => {
+    const { phone } = await openLibrary();
+    phone.pickers.isRefused = true;
+
+    await tap('Gallery');
+
+    expect(await screen.findByText(/couldn’t get your photos/)).toBeVisible();
+  });
+
+  test('is finished at launch if Android closed the app behind the gallery', async () => {
+    const { phone } = await openLibrary();
+    phone.pickers.pickImages = () => new Promise(() => {});
+    await tap('Gallery');
+    phone.pickers.pendingPhotos = [await plainPhoto()];
+
+    await restartApp(phone);
+
+    expect(await screen.findByLabelText('Edit page 1')).toBeVisible();
+  });
+
+  test('says that a file is no PDF', async () => {
+    const { phone } = await openLibrary();
+    phone.pickers.file = { name: 'Notes.pdf', bytes: JUNK };
+
+    await tap('PDF');
+
+    expect(await screen.findByText(/not a PDF/)).toBeVisible();
+  });
+
+  test('asks for a PDF’s password until it is right', async () => {
+    const { phone } = await openLibrary();
+    const bytes = await buildPdf(['Answers'], (pdf) => pdf.encrypt({ userPassword: 'sesame' }));
+    phone.pickers.file = { name: 'Exam.pdf', bytes };
+    await tap('PDF');
+
+    await fireEvent.changeText(await screen.findByLabelText('Password'), 'barley');
+    await tap('Unlock');
+    await screen.findByText('Wrong password. Try again.');
+    await fireEvent.changeText(screen.getByLabelText('Password'), 'sesame');
+    await tap('Unlock');
+
+    expect(await screen.findByRole('heading', { name: 'Exam' })).toBeVisible();
+  });
+});
