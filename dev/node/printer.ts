@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type BrowserContext } from 'playwright-core';
 import which from 'which';
 
 import type { Files } from '../../src/device/files';
@@ -40,14 +40,14 @@ export function findChromium(): string {
  * network, no local files, no sheet size or margins from CSS, and no backgrounds unless the CSS insists.
  */
 export function createChromiumPrinter(files: Files, { scale = 1 }: Options = {}): ChromiumPrinter {
-  let launching: Promise<Browser> | undefined;
+  let launching: Promise<BrowserContext> | undefined;
 
   return {
     async printToFile(html, { width, height }) {
       if (![width, height].every(Number.isInteger)) throw new Error('Android takes only whole points.');
 
-      launching ??= chromium.launch({ executablePath: findChromium() });
-      const page = await (await launching).newPage({ javaScriptEnabled: false, offline: true });
+      launching ??= launch();
+      const page = await (await launching).newPage();
       try {
         await page.setContent(html + NO_MARGINS, { timeout: 0 });
         const bytes = await page.pdf({
@@ -66,7 +66,12 @@ export function createChromiumPrinter(files: Files, { scale = 1 }: Options = {})
     async close() {
       const launched = launching;
       launching = undefined;
-      await (await launched)?.close();
+      await (await launched)?.browser()?.close();
     },
   };
+}
+
+async function launch(): Promise<BrowserContext> {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  return browser.newContext({ javaScriptEnabled: false, offline: true });
 }

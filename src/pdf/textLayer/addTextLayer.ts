@@ -1,4 +1,4 @@
-import type { PDFName, PDFPage, PDFRef } from '@cantoo/pdf-lib';
+import type { PDFPage, PDFRef } from '@cantoo/pdf-lib';
 import type { OcrLine } from '@dogear/contract';
 
 import { rotateSize, type Rotation, type Size } from '../../lib/geometry';
@@ -31,8 +31,8 @@ export function addTextLayer(page: PDFPage, font: PDFRef, image: Size, { lines, 
   const upright = rotateSize(image, rotation);
   const operators = [
     `q ${TURN_MATRICES[rotation]} ${page.getWidth() / 2} ${page.getHeight() / 2} cm`,
-    `BT ${INVISIBLE_TEXT_MODE}`,
-    ...lines.map((line) => writeLine(line, upright, fontName)),
+    `BT ${fontName} 1 Tf ${INVISIBLE_TEXT_MODE}`,
+    ...lines.map((line) => writeLine(line, upright)),
     'ET Q',
   ];
   const { context } = page.doc;
@@ -40,7 +40,7 @@ export function addTextLayer(page: PDFPage, font: PDFRef, image: Size, { lines, 
 }
 
 /** Stretches a line to fill its box. Positions count from the middle of the image. */
-function writeLine({ text, box }: OcrLine, image: Size, fontName: PDFName): string {
+function writeLine({ text, box }: OcrLine, image: Size): string {
   const { literal, width } = encodeText(toVisualOrder(text));
   const fillingSize = (box.w * image.width) / width;
   const size = Math.min(box.h * image.height, fillingSize / MIN_STRETCH);
@@ -48,6 +48,5 @@ function writeLine({ text, box }: OcrLine, image: Size, fontName: PDFName): stri
 
   const x = (box.x - 0.5) * image.width;
   const y = (0.5 - box.y - box.h / 2) * image.height - size * BASELINE_DROP;
-  const stretchPercent = (100 * fillingSize) / size;
-  return `${fontName} ${size.toFixed(2)} Tf ${stretchPercent.toFixed(1)} Tz 1 0 0 1 ${x.toFixed(1)} ${y.toFixed(1)} Tm ${literal} Tj`;
+  return `${fillingSize.toFixed(2)} 0 0 ${size.toFixed(1)} ${x.toFixed(1)} ${y.toFixed(1)} Tm${literal}Tj`;
 }
