@@ -1,3 +1,5 @@
+import { weightedMedian } from './numbers';
+
 export interface Point {
   x: number;
   y: number;
@@ -32,6 +34,10 @@ export function enclose(boxes: Box[]): Box {
   return whole;
 }
 
+export function grow({ left, top, right, bottom }: Box, margin: number): Box {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
 export function enclosePoints(points: Point[]): Box {
   return enclose(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
 }
@@ -51,4 +57,14 @@ export function mirror<Item extends Box>(box: Item): Item {
 /** Swaps top and bottom, about the origin. */
 export function flip<Item extends Box>(box: Item): Item {
   return { ...box, top: -box.bottom, bottom: -box.top };
+}
+
+/** 1 for boxes with the same top and bottom, and less as they differ. */
+export function levelness(a: Box, b: Box): number {
+  return overlapY(a, b) / heightOf(enclose([a, b]));
+}
+
+/** The height of the lines that make up most of a page. */
+export function typicalHeight(lines: Box[]): number {
+  return weightedMedian(lines.map((line) => [heightOf(line), widthOf(line)]));
 }

@@ -2,7 +2,7 @@ import { LOW_OCR_CONFIDENCE, type OcrReply } from '@dogear/contract';
 
 import { readPdf } from './pdf/readPdf';
 import { decodePicture } from './picture/decode';
-import { shrinkToPixels, toSharp, type GreyImage } from './picture/greyImage';
+import { resize, toSharp, type GreyImage } from './picture/greyImage';
 import { readPicture } from './readPicture';
 import type { Upload } from './upload';
 
@@ -28,6 +28,7 @@ export async function readPage(job: PageJob): Promise<PageResult> {
   const { reading, picture } = job.kind === 'pdf' ? await readPdf(job) : await readImage(job);
   if (!job.hasVisionModel || !picture || reading.confidence >= LOW_OCR_CONFIDENCE) return { reading };
 
-  const upright = toSharp(await shrinkToPixels(picture, VISION_PIXELS)).rotate(reading.turn);
+  const scale = Math.min(1, Math.sqrt(VISION_PIXELS / picture.pixels.length));
+  const upright = toSharp(await resize(picture, scale)).rotate(reading.turn);
   return { reading, doubtfulJpeg: await upright.jpeg().toBuffer() };
 }

@@ -1,62 +1,83 @@
-import { UNREADABLE_MARK, type OcrLanguage, type OcrReply } from '@dogear/contract';
+import type { OcrLanguage, OcrReply } from '@dogear/contract';
 
-import { enclose, flip, heightOf, mirror, widthOf, type Box } from './box';
-import { findWriting } from './findWriting';
-import { joinIntoParagraphs } from './layout/paragraphs';
+import { enclose, flip, mirror, type Box } from './box';
+import { findWriting, type Writing } from './findWriting';
+import { joinIntoParagraphs, type TextLine } from './layout/paragraphs';
 import { inReadingOrder } from './layout/readingOrder';
 import { groupIntoRows } from './layout/rows';
 import { weightedMean } from './numbers';
+import { findDirection, findMainAngle } from './picture/direction';
 import type { GreyImage } from './picture/greyImage';
 import { turnOver } from './picture/strip';
-import { identifyScript } from './recognition/identify';
-import { readStrips } from './recognition/readStrips';
-import { confidenceOf, textOf } from './recognition/tesseract';
+import { surveyPicture, type Survey } from './picture/survey';
+import { dropNoise, type ReadRun } from './recognition/noise';
+import { readRuns } from './recognition/readRuns';
+import { CLEAR_LEAD, tryScripts, type Trial } from './recognition/trial';
 import { nearestTurn, toReplyBox } from './turn';
 
+interface UprightWriting extends Writing {
+  /** How far the writing is turned in the picture, clockwise, in radians. */
+  angle: number;
+  trial: Trial;
+}
+
 const BLANK_PAGE: OcrReply = { text: '', language: null, confidence: 1, turn: 0, lines: [] };
+/** A reading of less confidence says nothing about the page's language, or about which way is up. */
+const TELLING = 0.6;
+
+async function setUpright(survey: Survey, angle: number, hint: OcrLanguage): Promise<UprightWriting> {
+  const { runs, gutters } = findWriting(survey, findDirection(survey.main, angle));
+  const strips = runs.map((run) => run.strip);
+  const trial = await tryScripts(strips, hint);
+  if (!trial.isUpsideDown) return { runs, gutters, angle, trial };
+  return {
+    runs: runs.map((run) => ({ ...flip(mirror(run)), strip: turnOver(run.strip) })),
+    gutters: gutters.map((gutter) => flip(mirror(gutter))),
+    angle: angle + Math.PI,
+    trial,
+  };
+}
+
+async function findUprightWriting(survey: Survey, hint: OcrLanguage): Promise<UprightWriting> {
+  const angle = findMainAngle(survey.main);
+  const along = await setUpright(survey, angle, hint);
+  if (along.trial.confidence >= TELLING) return along;
+
+  // The columns of a table or a list can line up better than its rows.
+  const across = await setUpright(survey, angle - Math.PI / 2, hint);
+  return across.trial.confidence > Math.max(TELLING, along.trial.confidence + CLEAR_LEAD) ? across : along;
+}
+
+function arrangeIntoLines(runs: ReadRun[], gutters: Box[]): (TextLine & { inPicture: Box })[] {
+  const lines = groupIntoRows(runs, Infinity, gutters).map((row) => ({
+    ...enclose(row),
+    text: row.map((run) => run.text).join(' '),
+    inPicture: enclose(row.map((run) => run.inPicture)),
+  }));
+  return inReadingOrder(lines);
+}
 
 export async function readPicture(picture: GreyImage, hint: OcrLanguage = 'en'): Promise<OcrReply> {
-  const t0 = process.cpuUsage();
-  const writing = await findWriting(picture);
-  (globalThis as any).prep = process.cpuUsage(t0).user / 1000;
-  const runs = writing.runs.toSorted((a, b) => b.letters * b.darkness - a.letters * a.darkness);
-  if (runs.length === 0) return BLANK_PAGE;
-  const script = await identifyScript(
-    runs.map((run) => run.strip),
-    hint,
-  );
-  const strips = runs.map(({ strip }) => (script.isUpsideDown ? turnOver(strip) : strip));
-  const { language, lines: words } = await readStrips(strips, script.language);
-  const all = runs.map((run, index) => ({
-    ...run,
-    words: words[index],
-    text: textOf(words[index]),
-    confidence: confidenceOf(words[index]),
-  }));
-  (globalThis as any).dbg = { all, gutters: writing.gutters };
-  const read = all.flatMap((run) => {
-    if (run.confidence >= (run.text.length < 4 ? 0.75 : 0.45) && /[\p{L}\p{N}]/u.test(run.text)) return [run];
-    return run.letters >= 6 && widthOf(run) > 6 * heightOf(run) && run.darkness > 0.6
-      ? [{ ...run, text: UNREADABLE_MARK }]
-      : [];
-  });
-  if (read.length === 0) return BLANK_PAGE;
-  const face = <Item extends Box>(box: Item): Item => {
-    const upright = script.isUpsideDown ? flip(mirror(box)) : box;
-    return language === 'ar' ? mirror(upright) : upright;
-  };
-  const lines = inReadingOrder(
-    groupIntoRows(read.map(face), Infinity, writing.gutters.map(face)).map((row) => ({
-      ...enclose(row),
-      text: row.map((run) => run.text).join(' '),
-      inPicture: enclose(row.map((run) => run.inPicture)),
-    })),
-  );
-  const turn = nearestTurn((script.isUpsideDown ? Math.PI : 0) - writing.angle);
+  const survey = await surveyPicture(picture);
+  if (survey.main.print.letters.length === 0) return BLANK_PAGE;
+
+  const { runs, gutters, angle, trial } = await findUprightWriting(survey, hint);
+  const { language, read } = await readRuns(runs, trial.language);
+  const writing = dropNoise(read);
+  (globalThis as any).dbg = { all: read, gutters, kept: writing, survey }; // DEBUG
+  if (writing.length === 0) return BLANK_PAGE;
+
+  // In a mirror, an Arabic page is laid out like any other.
+  const lines =
+    language === 'ar'
+      ? arrangeIntoLines(writing.map(mirror), gutters.map(mirror))
+      : arrangeIntoLines(writing, gutters);
+  const confidence = weightedMean(writing.map((run) => [run.confidence, run.strip.width]));
+  const turn = confidence >= TELLING ? nearestTurn(-angle) : 0;
   return {
     text: joinIntoParagraphs(lines),
-    language,
-    confidence: weightedMean(read.map((run) => [run.confidence, run.strip.width])),
+    language: confidence >= TELLING ? language : null,
+    confidence,
     turn,
     lines: lines.map(({ text, inPicture }) => ({ text, box: toReplyBox(inPicture, turn) })),
   };

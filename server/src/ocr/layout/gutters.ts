@@ -1,5 +1,5 @@
-import { centreY, enclose, heightOf, mirror, overlapX, widthOf, type Box } from '../box';
-import { median, weightedMedian } from '../numbers';
+import { centreY, enclose, mirror, overlapX, typicalHeight, widthOf, type Box } from '../box';
+import { median } from '../numbers';
 import { areOnSameRow, groupIntoRows, WIDEST_SPACE } from './rows';
 
 // Lengths are in line heights.
@@ -64,7 +64,7 @@ function partsTwoColumns(margin: Box, runs: Box[], lineHeight: number): boolean 
 }
 
 function findGuttersLeftOfColumns(phrases: Box[]): Box[] {
-  const lineHeight = weightedMedian(phrases.map((phrase) => [heightOf(phrase), widthOf(phrase)]));
+  const lineHeight = typicalHeight(phrases);
   const margins = findLeftMargins(phrases, lineHeight);
   const runs = groupIntoRows(phrases, WIDEST_SPACE, margins).map(enclose);
   return margins.filter((margin) => partsTwoColumns(margin, runs, lineHeight));

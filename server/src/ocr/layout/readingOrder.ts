@@ -1,7 +1,7 @@
 import { centreX, centreY, enclose, heightOf, overlapX, overlapY, widthOf, type Box } from '../box';
 
 /** Lines that stand one under the other in a single column. */
-interface Block<Line> extends Box {
+interface Block<Line = Box> extends Box {
   lines: Line[];
 }
 
@@ -47,12 +47,16 @@ function stackIntoBlocks<Line extends Box>(lines: Line[]): Block<Line>[] {
 }
 
 /** Breuel's rules: down a column first, and then to the right, unless something that spans both lies between. */
-function comesBefore(a: Box, b: Box, blocks: Box[]): boolean {
+function comesBefore(a: Block, b: Block, blocks: Block[]): boolean {
   const areSideBySide = overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
   if (areSideBySide) return centreX(a) < centreX(b);
   if (overlapX(a, b) > 0) return centreY(a) < centreY(b);
   if (a.left > b.left) return false;
   if (a.top < b.top) return true;
+
+  const isFooter =
+    a.lines.length === 1 && blocks.every((other) => other.lines.length === 1 || other.bottom < a.top);
+  if (isFooter) return false;
 
   // A page number or a date at the top right is no column: nothing stands to its left.
   const isInNextColumn = blocks.some((other) => overlapX(other, a) > 0 && overlapY(other, b) > 0);

@@ -1,4 +1,4 @@
-import { centreX, centreY, enclose, heightOf, overlapY, widthOf, type Box } from '../box';
+import { centreX, centreY, heightOf, levelness, overlapY, widthOf, type Box } from '../box';
 import { best } from '../numbers';
 
 /** Phrases this many line heights apart, or less, are one run of writing. */
@@ -39,7 +39,7 @@ export function groupIntoRows<Item extends Box>(boxes: Item[], widestGap: number
       rows.push({ items: [box], end: box });
       continue;
     }
-    const row = best(fitting, ({ end }) => overlapY(end, box) / heightOf(enclose([end, box])));
+    const row = best(fitting, ({ end }) => levelness(end, box));
     row.items.push(box);
     const { top, bottom } = best(row.items.slice(-3), widthOf);
     row.end = { top, bottom, left: row.end.left, right: Math.max(row.end.right, box.right) };

@@ -1,7 +1,6 @@
 import { centreX, centreY } from '../box';
 import type { TextLine } from '../layout/paragraphs';
 import { sum } from '../numbers';
-import { findBlobs } from '../picture/blobs';
 import { estimatePaper, findInk } from '../picture/ink';
 import { measurePrint } from '../picture/print';
 import { readOutputs, renderPage, type PdfPage } from './pdfPage';
@@ -36,7 +35,7 @@ function hasLargePicture(page: PdfPage): boolean {
 
 function countLettersOutside(page: PdfPage, lines: TextLine[]): number {
   const picture = renderPage(page, GLANCE_PIXELS);
-  const { letters } = measurePrint(findBlobs(findInk(picture, estimatePaper(picture))));
+  const { letters } = measurePrint(findInk(picture, estimatePaper(picture)));
   return letters
     .map((letter) => ({ x: centreX(letter) / picture.width, y: centreY(letter) / picture.height }))
     .filter(

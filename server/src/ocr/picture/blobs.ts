@@ -10,37 +10,46 @@ export interface Blob extends Box {
 
 const SMALLEST_AREA = 3;
 
-/** Wipes the blob that holds `start` from the image, and measures it. */
+/** Wipes the blob that holds `start` from the image, a stretch of a row at a time, and measures it. */
 function takeBlob({ width, height, pixels }: GreyImage, start: number): Blob {
-  const blob = { left: width, top: height, right: 0, bottom: 0, area: 0, darkness: pixels[start] };
+  const blob = { left: width, top: height, right: 0, bottom: 0, area: 0, darkness: 0 };
   const waiting = [start];
-  pixels[start] = 0;
-  for (let index = waiting.pop(); index !== undefined; index = waiting.pop()) {
-    const x = index % width;
-    const y = (index - x) / width;
-    blob.left = Math.min(blob.left, x);
-    blob.top = Math.min(blob.top, y);
-    blob.right = Math.max(blob.right, x + 1);
-    blob.bottom = Math.max(blob.bottom, y + 1);
-    blob.area++;
-    for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
-      for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
-        const neighbour = row * width + column;
-        if (pixels[neighbour] === 0) continue;
-        blob.darkness = Math.max(blob.darkness, pixels[neighbour]);
-        pixels[neighbour] = 0;
-        waiting.push(neighbour);
-      }
+  for (let seed = waiting.pop(); seed !== undefined; seed = waiting.pop()) {
+    if (pixels[seed] === 0) continue;
+    const y = Math.floor(seed / width);
+    let left = seed - y * width;
+    while (left > 0 && pixels[y * width + left - 1] > 0) left--;
+    let right = left;
+    for (; right < width && pixels[y * width + right] > 0; right++) {
+      blob.darkness = Math.max(blob.darkness, pixels[y * width + right]);
+      pixels[y * width + right] = 0;
     }
+
+    blob.left = Math.min(blob.left, left);
+    blob.top = Math.min(blob.top, y);
+    blob.right = Math.max(blob.right, right);
+    blob.bottom = Math.max(blob.bottom, y + 1);
+    blob.area += right - left;
+
+    const from = y * width + Math.max(0, left - 1);
+    const to = y * width + Math.min(width, right + 1);
+    if (y > 0) queueStretches(pixels, from - width, to - width, waiting);
+    if (y < height - 1) queueStretches(pixels, from + width, to + width, waiting);
   }
   return blob;
 }
 
-export function findBlobs(ink: GreyImage): Blob[] {
-  const remaining = { ...ink, pixels: ink.pixels.slice() };
+function queueStretches(pixels: Uint8Array, from: number, to: number, waiting: number[]): void {
+  for (let index = from; index < to; index++) {
+    if (pixels[index] > 0 && (index === from || pixels[index - 1] === 0)) waiting.push(index);
+  }
+}
+
+export function findBlobs({ width, height, pixels }: GreyImage): Blob[] {
+  const remaining = pixels.slice();
   const blobs: Blob[] = [];
-  for (let index = 0; index < remaining.pixels.length; index++) {
-    if (remaining.pixels[index] > 0) blobs.push(takeBlob(remaining, index));
+  for (let index = 0; index < remaining.length; index++) {
+    if (remaining[index] > 0) blobs.push(takeBlob({ width, height, pixels: remaining }, index));
   }
   return blobs.filter((blob) => blob.area >= SMALLEST_AREA);
 }

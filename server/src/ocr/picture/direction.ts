@@ -2,6 +2,7 @@ import type { Point } from '../box';
 import { best, median, steps, sum, weightedMedian } from '../numbers';
 import type { GreyImage } from './greyImage';
 import type { Print } from './print';
+import type { InkLayer } from './survey';
 
 /** How the lines slope at one spot of the photo, against the page's main direction. */
 export interface Tilt extends Point {
@@ -30,6 +31,7 @@ const PATCH_RADIUS = 8;
 const SAMPLES_PER_LETTER_SIDE = 4;
 const BINS_PER_RADIUS = 32;
 const FEWEST_SAMPLES = 60;
+const MOST_VOTERS = 100;
 /** A tilt whose slope is further than this from its neighbours' has measured a picture or a stain. */
 const WILDEST_SLOPE = 0.1;
 
@@ -105,12 +107,17 @@ function agreesWithNeighbours(tilt: Tilt, tilts: Tilt[], reach: number): boolean
   );
 }
 
-/** Which way the lines run, on the page as a whole and from spot to spot. It works for any script. */
-export function findDirection(ink: GreyImage, print: Print): Direction {
+/** The angle of most of the page's lines, in any script. */
+export function findMainAngle({ ink, print }: InkLayer): number {
+  const patches = cutIntoPatches(sampleInk(ink, print), PATCH_RADIUS * print.size);
+  const voters = patches.filter((_, index) => index % Math.ceil(patches.length / MOST_VOTERS) === 0);
+  return best(MAIN_ANGLES, (angle) => sum(voters.map((patch) => piling(patch, angle))));
+}
+
+/** How the lines stray from `angle` from spot to spot, as they do in perspective and on a curved page. */
+export function findDirection({ ink, print }: InkLayer, angle: number): Direction {
   const spacing = PATCH_RADIUS * print.size;
-  const patches = cutIntoPatches(sampleInk(ink, print), spacing);
-  const angle = best(MAIN_ANGLES, (candidate) => sum(patches.map((patch) => piling(patch, candidate))));
-  const tilts = patches
+  const tilts = cutIntoPatches(sampleInk(ink, print), spacing)
     .filter((patch) => patch.ink.length >= FEWEST_SAMPLES)
     .map((patch) => measureTilt(patch, angle, spacing));
   return { angle, spacing, tilts: tilts.filter((tilt) => agreesWithNeighbours(tilt, tilts, 1.5 * spacing)) };

@@ -20,9 +20,7 @@ export async function fromSharp(image: Sharp): Promise<GreyImage> {
   return { width: info.width, height: info.height, pixels: new Uint8Array(data) };
 }
 
-export async function shrinkToPixels(image: GreyImage, maxPixels: number): Promise<GreyImage> {
-  const scale = Math.sqrt(maxPixels / image.pixels.length);
-  if (scale >= 1) return image;
+export function resize(image: GreyImage, scale: number): Promise<GreyImage> {
   const [width, height] = [image.width, image.height].map((side) => Math.ceil(side * scale));
   return fromSharp(toSharp(image).resize(width, height, { fit: 'fill', kernel: 'cubic' }));
 }

@@ -50,7 +50,7 @@ function spread(image: GreyImage, radius: number, value: 'highest' | 'lowest'): 
 
 /** The page without its writing, one pixel a cell. A morphological closing keeps the edges of shadows sharp. */
 export function estimatePaper(photo: GreyImage): GreyImage {
-  return spread(spread(averageCells(photo), STROKE_RADIUS, 'highest'), STROKE_RADIUS, 'lowest');
+  return spread(spread(averageCells(photo), STROKE_RADIUS, 'highest'), STROKE_RADIUS + 1, 'lowest');
 }
 
 /** How much darker than the paper each pixel of ink is. Everything else is 0. */

@@ -1,6 +1,8 @@
 import { heightOf, widthOf } from '../box';
-import { weightedMedian } from '../numbers';
-import type { Blob } from './blobs';
+import { sum, weightedMedian } from '../numbers';
+import { findBlobs, type Blob } from './blobs';
+import { clutterAround } from './clutter';
+import type { GreyImage } from './greyImage';
 
 /** What the page's ordinary writing looks like, whichever way it runs. */
 export interface Print {
@@ -8,32 +10,41 @@ export interface Print {
   size: number;
   darkness: number;
   letters: Blob[];
+  /** How much writing there is, for comparing one ink with another. */
+  amount: number;
 }
 
 const SMALLEST_LETTER = 4;
+const LARGEST_LETTER = 250;
 /** Rules and wood grain are longer than this many times their thickness. */
 const LONGEST_LETTER = 8;
 /** Frames and outlines fill less of their box than this. */
 const THINNEST_FILL = 0.12;
+const MOST_CLUTTER = 0.35;
+const FULL_WEIGHT_SIZE = 40;
 
 const shorterSide = (blob: Blob): number => Math.min(widthOf(blob), heightOf(blob));
+
+/** A desk can have more specks than the page has letters, but they are fainter and smaller. */
+const weigh = (blob: Blob): number => blob.darkness ** 3 * Math.min(shorterSide(blob), FULL_WEIGHT_SIZE);
 
 function hasLetterShape(blob: Blob): boolean {
   return (
     shorterSide(blob) >= SMALLEST_LETTER &&
+    shorterSide(blob) <= LARGEST_LETTER &&
     Math.max(widthOf(blob), heightOf(blob)) <= LONGEST_LETTER * shorterSide(blob) &&
     blob.area >= THINNEST_FILL * widthOf(blob) * heightOf(blob)
   );
 }
 
-export function measurePrint(blobs: Blob[]): Print {
-  const shaped = blobs.filter(hasLetterShape);
-  // A desk can have more specks than the page has letters, but they are fainter and smaller.
-  const weigh = (blob: Blob): number => blob.darkness ** 3 * shorterSide(blob);
+export function measurePrint(ink: GreyImage): Print {
+  const shaped = findBlobs(ink)
+    .filter(hasLetterShape)
+    .filter((blob) => clutterAround(ink, blob, 0.7 * shorterSide(blob)) < MOST_CLUTTER);
   const darkness = weightedMedian(shaped.map((blob) => [blob.darkness, weigh(blob)]));
   const size = weightedMedian(shaped.map((blob) => [shorterSide(blob), weigh(blob)]));
   const letters = shaped.filter(
     (blob) => blob.darkness > 0.6 * darkness && shorterSide(blob) > size / 3 && shorterSide(blob) < 4 * size,
   );
-  return { size, darkness, letters };
+  return { size, darkness, letters, amount: sum(letters.map(weigh)) };
 }

@@ -2,65 +2,68 @@ import { heightOf, widthOf, type Box } from '../box';
 import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
 import { CELL } from './ink';
 import { toPhoto, type Sheet } from './sheet';
+import type { InkLayer, Survey } from './survey';
 
-export interface FlatPage {
-  /** At full size, with dark writing on a light ground. */
-  picture: GreyImage;
-  /** How many times larger `picture` is than the copy that `paper` and `sheet` were measured on. */
-  scale: number;
-  paper: GreyImage;
-  sheet: Sheet;
+// In the strip's pixels.
+/** The height that Tesseract's networks read a line at. */
+const STRIP_HEIGHT = 48;
+const MARGIN_ABOVE = Number(process.env.MA ?? 7);
+const WRITING_HEIGHT = STRIP_HEIGHT - 2 * MARGIN_ABOVE;
+/** Tesseract imagines quotation marks and full stops in a wider margin. */
+const MARGIN_BESIDE = 4;
+/** What is cut from around the writing's box, for the soft edges of its strokes. */
+const BLEED = 2;
+
+const DARKEST_SHARE = 0.02;
+/** From this far between ink and paper, a pixel is white. That hides grain, and print from the other side. */
+const WHITE_POINT = 0.85;
+
+function stretchContrast(strip: GreyImage): GreyImage {
+  const black = levelAt(strip, DARKEST_SHARE);
+  const gain = 255 / Math.max(1, WHITE_POINT * (255 - black));
+  return {
+    ...strip,
+    pixels: strip.pixels.map((value) => Math.max(0, Math.min(255, (value - black) * gain))),
+  };
 }
 
-/** In pixels: the height that Tesseract's networks read a line at. */
-const STRIP_HEIGHT = Number(process.env.SH ?? 48);
-const MARGIN_ABOVE = Number(process.env.MA ?? 4);
-const MARGIN_BESIDE = 12;
-/** Pixels that are cut from around the writing's box, for the soft edges of its strokes. */
-const BLEED = 2;
-const SQ = Number(process.env.SQ ?? 1);
-
-/** One line of the page: straight, evenly lit, and alone on white. */
-export function cutStrip({ picture, scale, paper, sheet }: FlatPage, box: Box): GreyImage {
-  const step = heightOf(box) / (STRIP_HEIGHT - 2 * MARGIN_ABOVE);
-  const strip = createImage(Math.ceil(widthOf(box) / step / SQ) + 2 * MARGIN_BESIDE, STRIP_HEIGHT);
+/** The line at `box` on the sheet: straight, evenly lit, and dark on white. */
+export function cutStrip(
+  { picture, scale }: Survey,
+  { paper, isLight }: InkLayer,
+  sheet: Sheet,
+  box: Box,
+): GreyImage {
+  const step = heightOf(box) / WRITING_HEIGHT;
+  const strip = createImage(Math.ceil(widthOf(box) / step) + 2 * MARGIN_BESIDE, STRIP_HEIGHT);
   strip.pixels.fill(255);
   for (let column = MARGIN_BESIDE - BLEED; column < strip.width - MARGIN_BESIDE + BLEED; column++) {
-    const across = box.left + (column + 0.5 - MARGIN_BESIDE) * step * SQ;
+    const across = box.left + (column + 0.5 - MARGIN_BESIDE) * step;
     const top = toPhoto(sheet, across, box.top);
     const bottom = toPhoto(sheet, across, box.bottom);
     const white = 1 + valueAt(paper, (top.x + bottom.x) / 2 / CELL, (top.y + bottom.y) / 2 / CELL);
     for (let row = MARGIN_ABOVE - BLEED; row < STRIP_HEIGHT - MARGIN_ABOVE + BLEED; row++) {
-      const down = (row + 0.5 - MARGIN_ABOVE) / (STRIP_HEIGHT - 2 * MARGIN_ABOVE);
+      const down = (row + 0.5 - MARGIN_ABOVE) / WRITING_HEIGHT;
       const x = top.x + (bottom.x - top.x) * down;
       const y = top.y + (bottom.y - top.y) * down;
-      strip.pixels[row * strip.width + column] =
-        255 * Math.min(1, valueAt(picture, x * scale, y * scale) / white);
+      const value = valueAt(picture, x * scale, y * scale);
+      strip.pixels[row * strip.width + column] = 255 * Math.min(1, (isLight ? 255 - value : value) / white);
     }
   }
   return stretchContrast(strip);
-}
-
-const WP = Number(process.env.WP ?? 0.9);
-function stretchContrast(strip: GreyImage): GreyImage {
-  const { pixels } = strip;
-  const black = levelAt(strip, 0.02);
-  const gain = 255 / Math.max(1, WP * (255 - black));
-  for (let index = 0; index < pixels.length; index++) {
-    pixels[index] = Math.max(0, Math.min(255, (pixels[index] - black) * gain));
-  }
-  return strip;
 }
 
 export function turnOver(strip: GreyImage): GreyImage {
   return { ...strip, pixels: strip.pixels.toReversed() };
 }
 
-export function cropMiddle(strip: GreyImage, width: number): GreyImage {
-  if (strip.width <= width) return strip;
-  const part = createImage(width, strip.height);
-  for (let row = 0; row < strip.height; row++) {
-    part.pixels.set(strip.pixels.subarray(row * strip.width, row * strip.width + width), row * width);
+/** The writing between two columns of a strip, with its margins. */
+export function sliceStrip({ width, height, pixels }: GreyImage, from: number, to: number): GreyImage {
+  const left = Math.max(0, from - MARGIN_BESIDE);
+  const right = Math.min(width, to + MARGIN_BESIDE);
+  const slice = createImage(right - left, height);
+  for (let row = 0; row < height; row++) {
+    slice.pixels.set(pixels.subarray(row * width + left, row * width + right), row * slice.width);
   }
-  return part;
+  return slice;
 }

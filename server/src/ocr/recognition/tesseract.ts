@@ -35,7 +35,7 @@ async function startEngine(model: string): Promise<Worker> {
     cacheMethod: 'none',
   });
   await engine.setParameters({
-    tessedit_pageseg_mode: (process.env.PSM as PSM) ?? PSM.RAW_LINE,
+    tessedit_pageseg_mode: PSM.RAW_LINE,
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
   });
@@ -68,6 +68,10 @@ export async function recognise(strip: GreyImage, language: OcrLanguage): Promis
       right: bbox.x1,
     }))
     .filter((word) => word.text !== '');
+}
+
+export function recogniseAll(strips: GreyImage[], language: OcrLanguage): Promise<Word[][]> {
+  return Promise.all(strips.map((strip) => recognise(strip, language)));
 }
 
 export function textOf(words: Word[]): string {

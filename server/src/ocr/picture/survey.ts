@@ -1,0 +1,43 @@
+import { invert, resize, type GreyImage } from './greyImage';
+import { estimatePaper, findInk } from './ink';
+import { measurePrint, type Print } from './print';
+
+/** The marks of one tone: dark on a light ground, or light on a dark one. */
+export interface InkLayer {
+  isLight: boolean;
+  /** A light layer is measured on the photo's negative. */
+  paper: GreyImage;
+  ink: GreyImage;
+  print: Print;
+}
+
+export interface Survey {
+  picture: GreyImage;
+  /** How many times larger the picture is than its layers. */
+  scale: number;
+  /** The tone of most of the writing. */
+  main: InkLayer;
+  /** The other tone, such as white headings on a coloured bar. */
+  reversed: InkLayer;
+}
+
+/** Enough to keep the lines of small print apart. The letters are read from the picture itself. */
+const LAYER_PIXELS = 4_000_000;
+const LARGEST_ENLARGEMENT = 1.5;
+
+function findLayer(photo: GreyImage, isLight: boolean): InkLayer {
+  const darkOnLight = isLight ? invert(photo) : photo;
+  const paper = estimatePaper(darkOnLight);
+  const ink = findInk(darkOnLight, paper);
+  return { isLight, paper, ink, print: measurePrint(ink) };
+}
+
+export async function surveyPicture(picture: GreyImage): Promise<Survey> {
+  const photo = await resize(
+    picture,
+    Math.min(LARGEST_ENLARGEMENT, Math.sqrt(LAYER_PIXELS / picture.pixels.length)),
+  );
+  const layers = [findLayer(photo, false), findLayer(photo, true)];
+  const [main, reversed] = layers.sort((a, b) => b.print.amount - a.print.amount);
+  return { picture, scale: picture.width / photo.width, main, reversed };
+}

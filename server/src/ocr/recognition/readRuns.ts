@@ -1,0 +1,55 @@
+import type { OcrLanguage } from '@dogear/contract';
+
+import type { Run } from '../findWriting';
+import type { GreyImage } from '../picture/greyImage';
+import { guessLanguage, isLatin } from './languages';
+import { looksLikeWriting, type ReadRun } from './noise';
+import { secondOpinion } from './secondOpinion';
+import { mendSlips } from './slips';
+import { confidenceOf, recogniseAll, textOf, type Word } from './tesseract';
+
+const SAMPLE_STRIPS = 4;
+/** A guess from a few words can be wrong. It is dropped when its model reads this much worse. */
+const CLEARLY_WORSE = 0.02;
+/** Below this the whole page is hard to read, and no other language will help a line. */
+const LEGIBLE_PAGE = 0.45;
+
+/** Any Latin model reads the others' words well enough to tell which language they are in. */
+async function readSample(
+  strips: GreyImage[],
+  assumed: OcrLanguage,
+): Promise<{ language: OcrLanguage; lines: Word[][] }> {
+  const first = { language: assumed, lines: await recogniseAll(strips, assumed) };
+  const guess = guessLanguage(textOf(first.lines.flat()));
+  if (!guess || guess === assumed || !isLatin(guess)) return first;
+
+  const second = { language: guess, lines: await recogniseAll(strips, guess) };
+  return confidenceOf(second.lines.flat()) < confidenceOf(first.lines.flat()) - CLEARLY_WORSE
+    ? first
+    : second;
+}
+
+/** Reads upright runs that are mostly in the script of `assumed`, and names their language. */
+export async function readRuns(
+  runs: Run[],
+  assumed: OcrLanguage,
+): Promise<{ language: OcrLanguage; read: ReadRun[] }> {
+  const strips = runs.map((run) => run.strip);
+  const { language, lines: sample } = await readSample(strips.slice(0, SAMPLE_STRIPS), assumed);
+  const lines = [...sample, ...(await recogniseAll(strips.slice(SAMPLE_STRIPS), language))];
+  const isLegible = confidenceOf(lines.flat()) >= LEGIBLE_PAGE;
+
+  const read: ReadRun[] = [];
+  for (const [index, run] of runs.entries()) {
+    const words =
+      isLegible && looksLikeWriting(run)
+        ? await secondOpinion(run.strip, lines[index], language)
+        : lines[index];
+    read.push({
+      ...run,
+      text: mendSlips(textOf(words), run.strip, language),
+      confidence: confidenceOf(words),
+    });
+  }
+  return { language, read };
+}

@@ -1,0 +1,66 @@
+import type { OcrLanguage } from '@dogear/contract';
+
+import type { GreyImage } from '../picture/greyImage';
+import { sliceStrip } from '../picture/strip';
+import { guessLanguage, isLatin, oneLanguagePerScript } from './languages';
+import { confidenceOf, recognise, textOf, type Word } from './tesseract';
+
+const DOUBTFUL = 0.7;
+const SURE = 0.85;
+/** What another script must win by. */
+const CLEAR_LEAD = 0.2;
+
+const isDoubtful = (word: Word): boolean => word.confidence < DOUBTFUL;
+
+async function inBestScript(strip: GreyImage, words: Word[], languages: OcrLanguage[]): Promise<Word[]> {
+  for (const language of languages) {
+    const other = await recognise(strip, language);
+    const isBetter = confidenceOf(other) > Math.max(DOUBTFUL, confidenceOf(words) + CLEAR_LEAD);
+    if (isBetter && /[\p{L}\p{M}]{3}|\d{2}/u.test(textOf(other))) return other;
+  }
+  return words;
+}
+
+/** Cuts a line wherever it passes from sure words to doubtful ones, or back. */
+function splitByDoubt(words: Word[]): Word[][] {
+  const spans: Word[][] = [];
+  for (const word of words) {
+    const span = spans.at(-1);
+    if (span && isDoubtful(span[0]) === isDoubtful(word)) span.push(word);
+    else spans.push([word]);
+  }
+  return spans;
+}
+
+/** Arabic and Hindi textbooks give names and terms in Latin letters. */
+async function withLatinTerms(strip: GreyImage, words: Word[]): Promise<Word[]> {
+  const spans = splitByDoubt(words).map(async (span) => {
+    if (!isDoubtful(span[0])) return span;
+    const edges = span.flatMap(({ left, right }) => [left, right]);
+    const term = await inBestScript(sliceStrip(strip, Math.min(...edges), Math.max(...edges)), span, ['en']);
+    return confidenceOf(term) >= SURE ? term : span;
+  });
+  return (await Promise.all(spans)).flat();
+}
+
+/** A language lesson mixes two Latin languages, and each model knows only its own accents. */
+async function inOwnLanguage(strip: GreyImage, words: Word[], pageLanguage: OcrLanguage): Promise<Word[]> {
+  if (words.every((word) => word.confidence >= SURE)) return words;
+  const language = guessLanguage(textOf(words));
+  if (!language || language === pageLanguage) return words;
+  const other = await recognise(strip, language);
+  return confidenceOf(other) > confidenceOf(words) ? other : words;
+}
+
+/** Reads again what came out badly on a legible page, in case it is not in the page's language. */
+export async function secondOpinion(
+  strip: GreyImage,
+  words: Word[],
+  pageLanguage: OcrLanguage,
+): Promise<Word[]> {
+  if (confidenceOf(words) < DOUBTFUL) {
+    const foreign = await inBestScript(strip, words, oneLanguagePerScript(pageLanguage).slice(1));
+    if (foreign !== words) return inOwnLanguage(strip, foreign, 'en');
+  }
+  return isLatin(pageLanguage) ? inOwnLanguage(strip, words, pageLanguage) : withLatinTerms(strip, words);
+}

@@ -1,0 +1,37 @@
+import type { OcrLanguage } from '@dogear/contract';
+
+import type { GreyImage } from '../picture/greyImage';
+import { sliceStrip, turnOver } from '../picture/strip';
+import { oneLanguagePerScript } from './languages';
+import { confidenceOf, recogniseAll } from './tesseract';
+
+export interface Trial {
+  /** A language of the page's script. */
+  language: OcrLanguage;
+  isUpsideDown: boolean;
+  confidence: number;
+}
+
+const TRIAL_STRIPS = 3;
+/** In pixels: three or four words. */
+const TRIAL_WIDTH = 380;
+/** The wrong script, or the right one upside down, does not read this well. */
+const CONVINCING = 0.8;
+/** What a less likely way of reading must win by, so that chance does not turn handwriting upside down. */
+export const CLEAR_LEAD = 0.1;
+
+/** Reads a few words in each script and either way up, the likeliest first, until one reading convinces. */
+export async function tryScripts(strips: GreyImage[], hint: OcrLanguage): Promise<Trial> {
+  const samples = strips.slice(0, TRIAL_STRIPS).map((strip) => sliceStrip(strip, 0, TRIAL_WIDTH));
+  let winner = { language: hint, isUpsideDown: false, confidence: 0 };
+  for (const isUpsideDown of [false, true]) {
+    for (const language of oneLanguagePerScript(hint)) {
+      const lines = await recogniseAll(isUpsideDown ? samples.map(turnOver) : samples, language);
+      const confidence = confidenceOf(lines.flat());
+      if (process.env.DBG) console.log('trial', language, isUpsideDown, confidence.toFixed(2));
+      if (confidence > winner.confidence + CLEAR_LEAD) winner = { language, isUpsideDown, confidence };
+      if (winner.confidence >= CONVINCING) return winner;
+    }
+  }
+  return winner;
+}
