@@ -16,6 +16,9 @@ export function privateLogger(stream: LogStream): FastifyServerOptions['logger']
   };
 }
 
-function stackFrames({ stack = '', message }: Error): string {
-  return stack.slice(stack.indexOf(message) + message.length).trim();
+function stackFrames({ stack = '' }: Error): string {
+  return stack
+    .split('\n')
+    .filter((line) => line.startsWith('    at '))
+    .join('\n');
 }

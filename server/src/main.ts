@@ -7,12 +7,13 @@ async function main(): Promise<void> {
   const config = readConfig(process.env);
   const server = await buildServer(config, { log: process.stdout, ocr: { startsWarm: true } });
 
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => {
-      server.log.info('Stopping once the running requests are answered');
-      void server.close();
-    });
+  function drain(): void {
+    server.log.info('Stopping once the running requests are answered');
+    void server.close();
   }
+  process.on('SIGTERM', drain);
+  // Only once, so that a second Ctrl-C stops at once.
+  process.once('SIGINT', drain);
 
   await server.listen({ host: config.host, port: config.port });
   if (!config.model) server.log.warn('No model is set, so only /ocr works');

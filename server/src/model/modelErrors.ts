@@ -5,6 +5,11 @@ import { parseJson } from './parseJson';
 
 const DEFAULT_RETRY_SECONDS = 5;
 
+// What providers call these in an error's `code` or `type`.
+const FILTERED_CONTENT = /content_filter|content_policy_violation/;
+const CONTEXT_EXCEEDED = /context_length_exceeded|exceed_context_size_error/;
+const QUOTA_SPENT = /insufficient_quota|credit_balance_exhausted|(spend|usage)_limit_exceeded/;
+
 // The error's message is never read, because it can quote the key or the document.
 const errorBodySchema = z.object({
   error: z.object({ code: z.unknown().optional(), type: z.unknown().optional() }),
@@ -17,16 +22,15 @@ export function contentRefusal(): Refusal {
 /** Says what the model's error status means for our user. */
 export function refusalForError({ status, headers }: Response, body: string): Refusal {
   const error = parseJson(body, errorBodySchema)?.error;
-  const isError = (...names: string[]): boolean =>
-    names.some((name) => name === error?.code || name === error?.type);
+  const isError = (name: RegExp): boolean => name.test(`${error?.code} ${error?.type}`);
 
-  if (isError('content_filter', 'content_policy_violation')) return contentRefusal();
-  if (isError('context_length_exceeded', 'exceed_context_size_error')) {
+  if (isError(FILTERED_CONTENT)) return contentRefusal();
+  if (isError(CONTEXT_EXCEEDED)) {
     return new Refusal(413, 'This text is too long for the AI service.', {
       note: 'The model’s context is too small',
     });
   }
-  if (isError('insufficient_quota') || status === 402) {
+  if (isError(QUOTA_SPENT) || status === 402) {
     return new Refusal(429, 'The AI service has used up its quota.', { note: 'The key’s quota is spent' });
   }
   if (status === 429) {
