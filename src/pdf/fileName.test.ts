@@ -4,7 +4,7 @@ import { pdfFileName } from './fileName';
 
 test.each([
   ['Biology, week 3', 'Biology, week 3.pdf'],
-  ['Maths 12/03: a\\b?', 'Maths 12 03 a b.pdf'],
+  ['Maths 12/03: a\\b?', 'Maths 12.03 a b.pdf'],
   ['../../notes', 'notes.pdf'],
   ['Révision 🧬 ❤️ finale', 'Révision finale.pdf'],
   ['درس العلوم', 'درس العلوم.pdf'],

@@ -1,11 +1,8 @@
-import type { AppStore } from '../../src/app/core/store';
 import type { ImagePage } from '../../src/app/documents/records';
-import { addSignature } from '../../src/app/signatures/saveSignature';
 import { printedSize, sheetFor } from '../../src/lib/sheet';
 import { inkBounds } from './pdfs';
 import { setUpPrintJob } from './printJobs';
 import { TestPhone } from './testPhone';
-import { plainPhoto } from './testPhotos';
 
 /** One Chromium serves every phone of a test file. */
 const chromium = setUpPrintJob();
@@ -20,13 +17,6 @@ export function createPrintingPhone() {
   });
   phone.overrides.printer = { printToFile };
   return { phone, printToFile };
-}
-
-/** Saves a signature that is blue up to its edges, so that its place can be measured. */
-export async function addBlueSignature(store: AppStore) {
-  const size = { width: 300, height: 100 };
-  const { bytes } = await plainPhoto({ ...size, color: 'blue' });
-  return store.dispatch(addSignature({ id: 'blue', createdAt: '2027-01-07T10:00:00.000Z', ...size }, bytes));
 }
 
 export function findBlueSignature(pdf: Uint8Array, pageNumber: number) {

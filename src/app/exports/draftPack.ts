@@ -1,4 +1,5 @@
 import type { Files } from '../../device/files';
+import { formatDay } from '../../lib/formatDates';
 import { unusedName } from '../../lib/unusedName';
 import type { Attachment } from '../../pdf/attachments';
 import type { PrintJob } from '../../pdf/print/printJob';
@@ -15,8 +16,6 @@ import { checkPackSize, estimatePagesBytes, totalBytes } from './sizeLimit';
 
 /** `pages` is the PDF of the document's pages, when the pack needed it. */
 type PackDrafts = { pack: Draft; pages: Draft | null };
-
-const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 export function draftPack(
   job: PrintJob,
@@ -45,7 +44,7 @@ export function draftPack(
     const { hash } = await dispatch(readFullText(document.id));
     const pack = await buildStudyPack(job, {
       ...packWritingOf(document, parts, hash),
-      date: system.now().toLocaleDateString('en-GB', DATE_FORMAT),
+      date: formatDay(system.now()),
       pagesPdf: pagesFile?.bytes ?? null,
       attachments: withDistinctNames(attachments),
     });

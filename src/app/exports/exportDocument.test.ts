@@ -2,12 +2,8 @@ import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
 import { locatePdfText, readPdf } from '../../../dev/node/pdfium';
-import {
-  addBlueSignature,
-  createPrintingPhone,
-  findBlueSignature,
-  placeOfOverlay,
-} from '../../../test/helpers/exporting';
+import { addBlueSignature } from '../../../test/helpers/editing';
+import { createPrintingPhone, findBlueSignature, placeOfOverlay } from '../../../test/helpers/exporting';
 import { importFromFiles } from '../../../test/helpers/libraryActions';
 import { attachmentsOf, bookmarksOf, buildPdf, largestOffset, pageTextsOf } from '../../../test/helpers/pdfs';
 import { addDocument, pageText } from '../../../test/helpers/testDocuments';
@@ -113,7 +109,7 @@ describe('the kept PDF', () => {
     const { bytes } = await run();
     await store.dispatch(renameDocument(id, 'Cells 1/2'));
 
-    expect(await run()).toMatchObject({ name: 'Cells 1 2.pdf', bytes });
+    expect(await run()).toMatchObject({ name: 'Cells 1.2.pdf', bytes });
     expect(printToFile).toHaveBeenCalledTimes(1);
   });
 

@@ -43,7 +43,7 @@ function ExportResult({ document, request }: ExportResultProps): ReactElement {
     <Screen title={title} subtitle={document.title}>
       {state.status === 'building' ? (
         <ProgressCard
-          title={state.progress ? `Adding ${state.progress.unit}` : 'Making the PDF'}
+          title={state.progress ? `Exporting ${state.progress.unit}` : 'Making the PDF'}
           progress={state.progress}
           onCancel={navigation.goBack}
         />
