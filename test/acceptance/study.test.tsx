@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { AiFailure } from '../../src/api/aiFailure';
 import { correctQuestion, recordAnswer } from '../../src/app/study/quizzes';
 import { summaryJob } from '../../src/app/study/summaryJob';
 import { openApp, restartApp, tap } from '../helpers/openApp';

@@ -42,7 +42,7 @@ export default function Drill({ title, questions, nextRound }: DrillProps): Reac
       <EmptyState
         icon={CircleCheckBig}
         title={`${rightAtOnce} of ${questions.length} right first time`}
-        message="Each question comes back before you are likely to forget it. The Library shows you when."
+        message="The Library will show you when these questions are due again."
       />
     </Screen>
   );

@@ -32,10 +32,16 @@ export default function RoundView({
   finishButton,
 }: RoundViewProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
+  const optionsTop = useRef(0);
   const { turns, answers, position, repeatsMissed } = round;
   const question = turns[position];
   const answer = answers.at(position);
   const turnsLeft = turns.length - answers.length;
+
+  // No further than the options, so that the correct one stays in view on a small phone.
+  function handleFeedbackShown(): void {
+    scroll.current?.scrollTo({ y: optionsTop.current });
+  }
 
   const counter = (
     <Text variant="strongLabel" tone="supporting" style={styles.counter}>
@@ -55,7 +61,10 @@ export default function RoundView({
         <Card isRaised style={styles.question}>
           <ReadingText text={question.prompt} variant="section" />
         </Card>
-        <View style={styles.options}>
+        <View
+          style={styles.options}
+          onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.y)}
+        >
           {question.options.map((option, index) => (
             <AnswerOption
               key={option}
@@ -67,10 +76,7 @@ export default function RoundView({
           ))}
         </View>
         {answer && (
-          <Card
-            title={isRight(answer) ? 'That’s right' : 'Not quite'}
-            onLayout={() => scroll.current?.scrollToEnd()}
-          >
+          <Card title={isRight(answer) ? 'That’s right' : 'Not quite'} onLayout={handleFeedbackShown}>
             <Explanation question={question} />
           </Card>
         )}

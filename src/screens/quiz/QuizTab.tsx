@@ -51,7 +51,7 @@ export default function QuizTab({ document }: QuizTabProps): ReactElement {
 
   function handleGenerate(): boolean {
     void dispatch(quizJob.start(documentId, order));
-    scroll.current?.scrollTo({ y: 0 });
+    scroll.current?.scrollTo({ y: 0, animated: false });
     return true;
   }
 

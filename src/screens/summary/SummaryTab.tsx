@@ -14,10 +14,10 @@ import ScreenBody from '../../components/common/ScreenBody';
 import JobButton from '../../components/jobs/JobButton';
 import JobStatus from '../../components/jobs/JobStatus';
 import ChoiceField from '../../components/study/ChoiceField';
+import ExtractTextButton from '../../components/study/ExtractTextButton';
 import ExtractTextFirst from '../../components/study/ExtractTextFirst';
 import Introduction from '../../components/study/Introduction';
 import OutdatedNotice from '../../components/study/OutdatedNotice';
-import ExtractTextButton from '../../components/study/ExtractTextButton';
 import { SUMMARY_LENGTH_CHOICES } from '../../data/summaryLengths';
 import SummaryCards from './components/SummaryCards';
 
@@ -42,7 +42,7 @@ export default function SummaryTab({ document }: SummaryTabProps): ReactElement 
 
   async function handleGenerate(): Promise<void> {
     if (summary && !(await confirm(REPLACE_QUESTION))) return;
-    scroll.current?.scrollTo({ y: 0 });
+    scroll.current?.scrollTo({ y: 0, animated: false });
     void dispatch(summaryJob.start(documentId, { length }));
   }
 
@@ -54,7 +54,8 @@ export default function SummaryTab({ document }: SummaryTabProps): ReactElement 
       job={summaryJob}
       documentId={documentId}
       label={summary ? 'Regenerate' : 'Generate'}
-      onPress={() => void handleGenerate()}
+      variant={summary ? 'secondary' : 'primary'}
+      onPress={handleGenerate}
     />
   ) : (
     <ExtractTextButton documentId={documentId} />

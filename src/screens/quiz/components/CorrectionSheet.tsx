@@ -10,6 +10,9 @@ import OptionField from './OptionField';
 
 type CorrectionSheetProps = { title: string; question: AskedQuestion; onClose: () => void };
 
+/** About as many as fit on one line of a small phone. */
+const LINE_CHARACTERS = 26;
+
 export default function CorrectionSheet({ title, question, onClose }: CorrectionSheetProps): ReactElement {
   const { draft, problems, change, save, cancel } = useCorrection(question, onClose);
 
@@ -38,6 +41,7 @@ export default function CorrectionSheet({ title, question, onClose }: Correction
           key={index}
           index={index}
           text={option}
+          isMultiline={question.options[index].length > LINE_CHARACTERS}
           isCorrect={index === draft.answerIndex}
           onChangeText={(text) => handleOptionChange(index, text)}
           onMarkCorrect={() => change({ answerIndex: index })}

@@ -47,7 +47,7 @@ export default function ExamCard({ document: { id, exam } }: ExamCardProps): Rea
         {exam ? (
           <Row {...row} description={`${timeUntilExam(exam, now)} · ${formatDay(startOfDay(exam.day))}`} />
         ) : (
-          <SettingsRow {...row} description="Review every question before the day." />
+          <SettingsRow {...row} description="Review everything in time." />
         )}
       </View>
       {exam && (

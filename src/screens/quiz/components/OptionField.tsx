@@ -12,6 +12,7 @@ type OptionFieldProps = {
   index: number;
   text: string;
   isCorrect: boolean;
+  isMultiline: boolean;
   onChangeText: (text: string) => void;
   onMarkCorrect: () => void;
 };
@@ -20,6 +21,7 @@ export default function OptionField({
   index,
   text,
   isCorrect,
+  isMultiline,
   onChangeText,
   onMarkCorrect,
 }: OptionFieldProps): ReactElement {
@@ -36,7 +38,14 @@ export default function OptionField({
       >
         <Icon size={sizes.icon} color={isCorrect ? colors.success : colors.muted} />
       </Touchable>
-      <TextField label={label} isLabelHidden value={text} onChangeText={onChangeText} style={styles.field} />
+      <TextField
+        label={label}
+        isLabelHidden
+        multiline={isMultiline}
+        value={text}
+        onChangeText={onChangeText}
+        style={styles.field}
+      />
     </View>
   );
 }

@@ -39,9 +39,10 @@ export function useTranslationForm({ id, summary, translations }: Document): Tra
   }
 
   async function generate(): Promise<boolean> {
-    const language = typed.trim() || picked;
+    const language = toLanguage(typed) || picked;
     if (!(await mayReplace(language))) return false;
     void dispatch(translationJob.start(id, { sourceKind, language }));
+    handlePick(language);
     return true;
   }
 
