@@ -1,0 +1,75 @@
+import type { Point, Size } from '../../lib/geometry';
+import type { Pixels } from '../images';
+
+/**
+ * A photo as one number for each pixel, three times over. The numbers are logarithms, so a difference of 0.1
+ * is a step of about 10%, in shadow as in light.
+ */
+export type Planes = Size & {
+  brightness: Float32Array;
+  /** The brightness with writing and other thin dark marks wiped off. */
+  surface: Float32Array;
+  /** Red against blue. It tells paper from a desk that is just as bright. */
+  warmth: Float32Array;
+};
+
+/** Added to each level, or the noise in a black area would count as strong edges. */
+const BLACK_LEVEL = 16;
+
+export const LOG_OF_LEVEL = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + BLACK_LEVEL));
+
+export function toPlanes({ width, height, data }: Pixels): Planes {
+  const count = width * height;
+  const brightness = new Float32Array(count);
+  const warmth = new Float32Array(count);
+  for (let pixel = 0; pixel < count; pixel++) {
+    const red = LOG_OF_LEVEL[data[4 * pixel]];
+    const green = LOG_OF_LEVEL[data[4 * pixel + 1]];
+    const blue = LOG_OF_LEVEL[data[4 * pixel + 2]];
+    brightness[pixel] = (red + green + blue) / 3;
+    warmth[pixel] = red - blue;
+  }
+  return { width, height, brightness, warmth, surface: wipeOffMarks(brightness, { width, height }) };
+}
+
+/** The index of the pixel under a point, or of the nearest one for a point beyond the frame. */
+export function pixelAt({ width, height }: Size, { x, y }: Point): number {
+  return nearestIndex(y, height) * width + nearestIndex(x, width);
+}
+
+export function isInFrame({ width, height }: Size, { x, y }: Point, margin: number): boolean {
+  return x > margin && y > margin && x < width - margin && y < height - margin;
+}
+
+function nearestIndex(position: number, count: number): number {
+  if (position < 0) return 0;
+  return position < count ? Math.floor(position) : count - 1;
+}
+
+/** A morphological closing: it fills in dark marks under five pixels wide, and leaves edges where they are. */
+function wipeOffMarks(brightness: Float32Array, { width, height }: Size): Float32Array {
+  const lightest = filterRows(filterRows(brightness, width, Math.max), height, Math.max);
+  return filterRows(filterRows(lightest, width, Math.min), height, Math.min);
+}
+
+/** Picks from each five neighbours in a row. Rows come out as columns, so a second call filters the other way. */
+function filterRows(plane: Float32Array, width: number, pick: typeof Math.max): Float32Array {
+  const height = plane.length / width;
+  const filtered = new Float32Array(plane.length);
+  for (let y = 0; y < height; y++) {
+    const start = y * width;
+    let farLeft = plane[start];
+    let left = farLeft;
+    let middle = farLeft;
+    let right = plane[start + 1];
+    for (let x = 0; x < width; x++) {
+      const farRight = x + 2 < width ? plane[start + x + 2] : right;
+      filtered[x * height + y] = pick(farLeft, left, middle, right, farRight);
+      farLeft = left;
+      left = middle;
+      middle = right;
+      right = farRight;
+    }
+  }
+  return filtered;
+}

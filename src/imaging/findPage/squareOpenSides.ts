@@ -1,0 +1,32 @@
+import type { Size } from '../../lib/geometry';
+import type { Side } from './borders';
+import { isWithinReach } from './chooseOutline';
+import { cornersOf, depthInside, lineThrough, reversed, type Line } from './lines';
+import { sumOf } from './numbers';
+
+/**
+ * The frame cuts a tilted page at a slant, and straightening to that cut would shear the writing. So each such
+ * side is turned square to the page, outwards, which keeps all that the photo shows of it.
+ */
+export function squareOpenSides(frame: Size, sides: Side[]): Line[] {
+  const corners = cornersOf(sides);
+  const squared = sides.map((side, index) => {
+    if (!side.isFrame) return side;
+    const { dx, dy } = squareDirection(sides, index);
+    const fromStart = { ...corners[index], dx, dy };
+    const fromEnd = { ...corners[(index + 1) % 4], dx, dy };
+    return depthInside(fromStart, fromEnd) >= 0 ? fromStart : fromEnd;
+  });
+  return cornersOf(squared).every((corner) => isWithinReach(frame, corner)) ? squared : sides;
+}
+
+/** Parallel to the opposite side where that is in the photo, and otherwise across the neighbours that are. */
+function squareDirection(sides: Side[], index: number): Line {
+  const [after, opposite, before] = [1, 2, 3].map((turn) => sides[(index + turn) % 4]);
+  if (!opposite.isFrame) return reversed(opposite);
+  const inwards = [...(after.isFrame ? [] : [after]), ...(before.isFrame ? [] : [reversed(before)])];
+  return lineThrough(
+    { x: 0, y: 0 },
+    { x: sumOf(inwards, ({ dy }) => dy), y: -sumOf(inwards, ({ dx }) => dx) },
+  );
+}
