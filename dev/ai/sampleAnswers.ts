@@ -45,7 +45,7 @@ export function sampleReading(text = SAMPLE_PAGE_TEXT): OcrReply {
 export function sampleImprovement({ text }: ImproveRequest): TextReply {
   const mended = text
     .replace(/-\n(?=\p{Ll})/gu, '')
-    .replace(/(\S)\n(?=\S)/g, '$1 ')
+    .replace(/(\S)\n(?=\p{Ll})/gu, '$1 ')
     .replace(/(^|\D)0(?=[a-z]{2})/g, '$1o');
   return { text: mended };
 }

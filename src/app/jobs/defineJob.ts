@@ -1,7 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ZodType } from 'zod';
 
-import { explain } from '../../lib/errors';
+import { AiFailure } from '../../api/aiFailure';
+import { explain, ExplainedError } from '../../lib/errors';
 import { unlessAborted } from '../../lib/wait';
 import type { AppThunk } from '../core/store';
 import { endJob } from './endJob';
@@ -97,6 +98,8 @@ function runJob({ id, documentId }: Job, keptReplies: KeptReplies, work: Work): 
       await unlessAborted(dispatch(work(run)), signal);
       await dispatch(endJob(id, 'done'));
     } catch (error) {
+      // Work that found fault with its replies would only do so again.
+      if (error instanceof ExplainedError && !(error instanceof AiFailure)) keptReplies.clear();
       await dispatch(endJob(id, 'failed', explain(error)));
     } finally {
       stopWatching();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { TestPhone } from '../../../test/helpers/testPhone';
 import { AiFailure } from '../../api/aiFailure';
+import { ExplainedError } from '../../lib/errors';
 import { defineJob } from './defineJob';
 import { endJob } from './endJob';
 import { forgetJobs } from './forgetJobs';
@@ -133,6 +134,22 @@ test('Retry sends only what failed', async () => {
 test('after a job is done, the next one asks afresh', async () => {
   await start();
   await start();
+
+  expect(sent()).toEqual(['a', 'a']);
+});
+
+test('Retry asks afresh when the job found fault with the replies', async () => {
+  const fussyJob = defineJob({
+    kind: 'summary',
+    inputSchema: z.string(),
+    work: (run, text) => async () => {
+      await run.ai.improve({ text });
+      throw new ExplainedError('That is no shorter.');
+    },
+  });
+  await store.dispatch(fussyJob.start('biology', 'a'));
+
+  await store.dispatch(fussyJob.retry('biology'));
 
   expect(sent()).toEqual(['a', 'a']);
 });

@@ -8,7 +8,7 @@ import type { Query } from './query';
 const WORD = /(?:-\s+|\S)+/g;
 
 // Little comes before the match, so that it is still in view when the snippet is cut off after two lines.
-const CHARACTERS_BEFORE = 24;
+const CHARACTERS_BEFORE = 18;
 const CHARACTERS_AFTER = 120;
 
 /** Where a query is in a text. Whole words are marked: a mark inside an Arabic word would break its joins. */

@@ -20,7 +20,8 @@ const selectRequests = createSelector(
 /** "Pending" comes from the running job and is never stored, so no page can be left pending for ever. */
 export function selectTextStatus(state: RootState, document: Document, pageId: string): TextStatus {
   const text = document.texts[pageId];
-  if (text?.error) return 'failed';
+  // A page that still has its earlier text is fine again once the failed job has been dismissed.
+  if (text?.error && (!isRead(text) || selectJob(state, document.id, 'ocr'))) return 'failed';
   const request = selectRequests(state, document.id).find((one) => one.pageId === pageId);
   if (request && waitingPage(document, request)) return 'pending';
   return isRead(text) ? 'done' : 'none';

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../app/core/hooks';
@@ -9,7 +9,6 @@ import { hasProposal } from '../../app/text/textRecords';
 import ScreenBody from '../../components/common/ScreenBody';
 import NoText from './components/NoText';
 import PageList from './components/PageList';
-import type { PageListRef } from './components/PageList';
 import ProposalActions from './components/ProposalActions';
 import TextActions from './components/TextActions';
 import TextJobs from './components/TextJobs';
@@ -23,7 +22,8 @@ type TextTabProps = {
 
 export default function TextTab({ document, focusedPageId, query }: TextTabProps): ReactElement {
   const { id, pages, texts } = document;
-  const list = useRef<PageListRef>(null);
+  // "Show" opens the list afresh. Scrolling there would miss, since the pages between have not been measured.
+  const [showCount, setShowCount] = useState(0);
   const isBusy = useAppSelector(
     (state) => isActive(selectJob(state, id, 'ocr')) || isActive(selectJob(state, id, 'improve')),
   );
@@ -31,13 +31,11 @@ export default function TextTab({ document, focusedPageId, query }: TextTabProps
   if (!isBusy && !pages.some((page) => isRead(texts[page.id]))) return <NoText document={document} />;
 
   const proposedPages = pages.filter((page) => hasProposal(texts[page.id]));
+  const firstProposedId = proposedPages.at(0)?.id;
+  const openingPageId = showCount > 0 ? firstProposedId : (focusedPageId ?? firstProposedId);
   const actions =
     proposedPages.length > 0 ? (
-      <ProposalActions
-        documentId={id}
-        pages={proposedPages}
-        onShow={() => void list.current?.scrollToIndex({ index: pages.indexOf(proposedPages[0]) })}
-      />
+      <ProposalActions documentId={id} pages={proposedPages} onShow={() => setShowCount(showCount + 1)} />
     ) : (
       <TextActions document={document} />
     );
@@ -46,8 +44,8 @@ export default function TextTab({ document, focusedPageId, query }: TextTabProps
     <ScreenBody isScrollable={false} footer={!isBusy && actions}>
       <TextJobs documentId={id} />
       <PageList
-        key={focusedPageId}
-        ref={list}
+        key={`${focusedPageId}/${showCount}`}
+        openingPageId={openingPageId}
         document={document}
         focusedPageId={focusedPageId}
         query={query}

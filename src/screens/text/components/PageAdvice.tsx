@@ -36,7 +36,6 @@ export default function PageAdvice({ document, page }: PageAdviceProps): ReactEl
 
   return (
     <>
-      {text?.error ? <Notice kind="error" message={text.error} /> : null}
       {isTextOutdated(page, text) && (
         <Notice
           kind="outdated"

@@ -10,6 +10,7 @@ import { hasProposal, hasWords, shownText } from '../../../app/text/textRecords'
 import { selectTextStatus } from '../../../app/text/textStatus';
 import Card from '../../../components/common/Card';
 import IconButton from '../../../components/common/IconButton';
+import Notice from '../../../components/common/Notice';
 import ReadingText from '../../../components/common/ReadingText';
 import Text from '../../../components/common/Text';
 import type { TextRange } from '../../../lib/readingLayout';
@@ -67,6 +68,7 @@ export default function PageCard({
         />
       </View>
 
+      {status === 'failed' && text?.error ? <Notice kind="error" message={text.error} /> : null}
       {status !== 'pending' && <PageAdvice document={document} page={page} />}
       {hasProposal(text) && <Comparison original={shownText(text)} improved={text.proposal} />}
       {hasProposal(text) && hasOwnButtons && (

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Document, Page } from '../../../app/documents/records';
@@ -14,18 +14,23 @@ import type { TextView } from './ListHeader';
 import PageCard from './PageCard';
 import WholeTextPart from './WholeTextPart';
 
-export type PageListRef = FlashListRef<Page>;
+type PageListProps = { document: Document; openingPageId?: string; focusedPageId?: string; query?: string };
 
-type PageListProps = { ref: Ref<PageListRef>; document: Document; focusedPageId?: string; query?: string };
+/** Many unread pages fit on the screen. Without a limit, their rows would stay mounted once they are full. */
+const MAX_SPARE_ROWS = 3;
 
 /** Both views have a row for each page, so that only the pages near the screen are laid out. */
-export default function PageList({ ref, document, focusedPageId, query = '' }: PageListProps): ReactElement {
+export default function PageList({
+  document,
+  openingPageId,
+  focusedPageId,
+  query = '',
+}: PageListProps): ReactElement {
   const { pages, texts } = document;
   const proposedPages = pages.filter(({ id }) => hasProposal(texts[id]));
   const [chosenView, setChosenView] = useState<TextView>('pages');
   const view = proposedPages.length > 0 ? 'pages' : chosenView;
 
-  const openingPageId = focusedPageId ?? proposedPages.at(0)?.id;
   const [openingIndex] = useState(() => pages.findIndex(({ id }) => id === openingPageId));
 
   const focusedText = focusedPageId && query ? shownText(texts[focusedPageId]) : '';
@@ -57,6 +62,7 @@ export default function PageList({ ref, document, focusedPageId, query = '' }: P
       data={pages}
       keyExtractor={({ id }) => id}
       renderItem={renderPage}
+      maxItemsInRecyclePool={MAX_SPARE_ROWS}
       initialScrollIndex={openingIndex > 0 ? openingIndex : undefined}
       ListHeaderComponent={
         <ListHeader
