@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { TextDecoder } from 'node:util';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -9,6 +10,15 @@ Object.assign(globalThis, { TextDecoder });
 
 // Tests wait for real rendering, printing and OCR.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Real files and timers update the app whenever they finish, as on a phone, so no act() can enclose them.
+// This is React's switch for tests of that kind. They wait with findBy and waitFor.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// Reanimated follows a scroll view by its native tag, which React Native's mock leaves out.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 jest.mock(
   'react-native-safe-area-context',
