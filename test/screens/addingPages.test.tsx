@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectShots } from '../../src/app/scan/scanSlice';
 import { importFromFiles, takeShots } from '../helpers/libraryActions';
@@ -79,7 +79,7 @@ describe('the camera', () => {
     await tap('Discard');
 
     await screen.findByText('No documents yet');
-    expect(phone.disk.listFiles()).toEqual([]);
+    await waitFor(() => expect(phone.disk.listFiles()).toEqual([]));
   });
 
   test('stops at a document’s 200th page, and says why', async () => {

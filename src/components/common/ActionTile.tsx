@@ -13,7 +13,7 @@ const ICON_SIZE = 28;
 /** A large way to start something. Tiles in a row share its width. */
 export default function ActionTile({ icon: Icon, label, onPress }: ActionTileProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
       <Icon size={ICON_SIZE} color={colors.inverse} />
       <Text variant="button" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
         {label}

@@ -55,7 +55,7 @@ export default function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: fill }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} />}

@@ -14,7 +14,7 @@ export default function Chip({ label, isSelected, onPress, isDisabled = false }:
       aria-label={label}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
       <Text variant={isSelected ? 'strongLabel' : 'label'} tone={isSelected ? 'primary' : 'supporting'}>

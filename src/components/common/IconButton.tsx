@@ -31,7 +31,7 @@ export default function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: fill }, isDisabled && styles.disabled]}
     >
       <Icon size={isSmall ? sizes.smallIcon : sizes.icon} color={colors[tone]} />

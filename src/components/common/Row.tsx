@@ -51,7 +51,7 @@ export default function Row({
       aria-label={label}
       accessibilityHint={description}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...accessibility}
     >

@@ -47,7 +47,12 @@ export default function PageGrid({ document, header }: PageGridProps): ReactElem
   }
 
   return (
-    <Animated.ScrollView ref={scrollView} onScroll={onScroll} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scrollView}
+      testID="page-grid"
+      onScroll={onScroll}
+      contentContainerStyle={styles.content}
+    >
       {header}
       <View style={{ height: layout.height }}>
         <Sortable.Grid
