@@ -60,10 +60,14 @@ function detachAnnotation(annotation: PDFDict): void {
 
 /** Makes a widget a field of its own, since its parent field leads to the widgets of other pages. */
 function detachWidget(widget: PDFDict): void {
-  for (let parent = dictAt(widget, 'Parent'); parent; parent = dictAt(parent, 'Parent')) {
-    for (const [key, value] of parent.entries()) {
-      if (INHERITED_FIELD_KEYS.includes(key.decodeText()) && !widget.has(key)) widget.set(key, value);
-    }
+  const ancestors = new Set<PDFDict>();
+  let parent = dictAt(widget, 'Parent');
+  while (parent && !ancestors.has(parent)) {
+    ancestors.add(parent);
+    parent = dictAt(parent, 'Parent');
+  }
+  for (const [key, value] of [...ancestors].flatMap((field) => field.entries())) {
+    if (INHERITED_FIELD_KEYS.includes(key.decodeText()) && !widget.has(key)) widget.set(key, value);
   }
   // A digital signature refers to the whole PDF, and does not hold for a copy.
   const isSignature = valueAt(widget, 'FT') === PDFName.of('Sig');

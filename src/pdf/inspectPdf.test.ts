@@ -86,6 +86,12 @@ describe('a form', () => {
     expect(await workingText(bytes)).toBe('Name: Amina');
   });
 
+  test('with a malformed field does not stop the import', async () => {
+    const bytes = await formWith('Amina', (field) => field.acroField.dict.delete(PDFName.of('FT')));
+
+    expect((await inspectPdf(bytes)).pageSizes).toHaveLength(1);
+  });
+
   test('is left to the viewer when we have no letters for a value', async () => {
     const bytes = await formWith('', (field, pdf) => {
       field.setText('أمينة');

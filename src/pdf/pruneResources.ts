@@ -6,6 +6,9 @@ import { dictAt, itemsAt, valueAt } from './pdfFile';
 /** The kinds of resource that can hold another page's pictures or words. */
 const PRUNED_KINDS = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState'];
 
+/** A small compressed stream can unpack to more than a phone can hold. */
+const MAX_CONTENT_BYTES = 16_000_000;
+
 const NAME = /\/[^\0\t\n\f\r /[\]()<>{}%]*/g;
 
 /**
@@ -63,7 +66,8 @@ function readStream(stream: unknown): string | null {
   // pdf-lib does not undo the predictors that `DecodeParms` can name.
   if (!(stream instanceof PDFRawStream) || valueAt(stream.dict, 'DecodeParms')) return null;
   try {
-    return strFromU8(decodePDFRawStream(stream).decode(), true);
+    const bytes = new Uint8Array(decodePDFRawStream(stream).getBytes(MAX_CONTENT_BYTES));
+    return bytes.length < MAX_CONTENT_BYTES ? strFromU8(bytes, true) : null;
   } catch {
     return null;
   }
