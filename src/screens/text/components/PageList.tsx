@@ -58,7 +58,6 @@ export default function PageList({
 
   return (
     <FlashList
-      ref={ref}
       data={pages}
       keyExtractor={({ id }) => id}
       renderItem={renderPage}
