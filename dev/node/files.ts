@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -14,10 +15,14 @@ export function createNodeFiles(root: string): Files {
     readBase64: async (uri) => fs.readFile(fileURLToPath(uri), 'base64'),
     write: async (uri, bytes) => fs.writeFile(await claim(uri), bytes),
     copy: async (from, to) => fs.copyFile(fileURLToPath(from), await claim(to)),
-    move: async (from, to) => fs.rename(fileURLToPath(from), await claim(to)),
     remove: async (uri) => fs.rm(fileURLToPath(uri), { recursive: true, force: true }),
-    list: async (folder) => ((await sizeOf(folder)) === null ? [] : fs.readdir(fileURLToPath(folder))),
+    list: async (folder) => (existsSync(fileURLToPath(folder)) ? fs.readdir(fileURLToPath(folder)) : []),
     sizeOf,
+
+    async move(from, to) {
+      if ((await sizeOf(from)) === null) throw new Error(`There is no file to move: ${from}`);
+      await fs.rename(fileURLToPath(from), await claim(to));
+    },
 
     async openReader(uri) {
       const file = await fs.open(fileURLToPath(uri));
@@ -44,7 +49,7 @@ export function createNodeFiles(root: string): Files {
 
 async function sizeOf(uri: FileUri): Promise<number | null> {
   return fs.stat(fileURLToPath(uri)).then(
-    ({ size }) => size,
+    (entry) => (entry.isFile() ? entry.size : null),
     () => null,
   );
 }

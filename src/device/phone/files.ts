@@ -15,7 +15,6 @@ export const phoneFiles: Files = {
   readBase64: async (uri) => new File(uri).base64(),
   copy: async (from, to) => new File(from).copy(withFolders(to)),
   move: async (from, to) => new File(from).move(withFolders(to)),
-  sizeOf: async (uri) => (new File(uri).exists ? new File(uri).size : null),
   freeBytes: async () => Paths.availableDiskSpace,
 
   async write(uri, bytes) {
@@ -44,6 +43,11 @@ export const phoneFiles: Files = {
   async remove(uri) {
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+
+  async sizeOf(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
   },
 
   async list(uri) {
