@@ -48,6 +48,13 @@ test('we read a zip that another library has deflated', async () => {
   expect(await unzip(zipSync(FOLDER))).toEqual(FOLDER);
 });
 
+test('a zip is read by its Zip64 record when the classic counts and offsets have overflowed', async () => {
+  const bytes = await zip(FOLDER);
+  bytes.fill(0xff, -14, -2);
+
+  expect(await unzip(bytes)).toEqual(FOLDER);
+});
+
 test('an entry that is larger than it claims hands over no more than it claims', async () => {
   const bomb = zipSync({ zeros: new Uint8Array(1_000_000) });
   const [entry] = await listZip(readerOf(bomb), bomb.length);

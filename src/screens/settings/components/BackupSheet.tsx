@@ -8,7 +8,9 @@ import { useAppDispatch } from '../../../app/core/hooks';
 import { useServices } from '../../../app/core/services';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
+import type { Question } from '../../../components/common/ConfirmDialog';
 import { useAction } from '../../../components/common/hooks/useAction';
+import { useConfirm } from '../../../components/common/hooks/useConfirm';
 import { useToast } from '../../../components/common/hooks/useToast';
 import Notice from '../../../components/common/Notice';
 import Sheet from '../../../components/common/Sheet';
@@ -17,13 +19,22 @@ import { countOf, formatBytes } from '../../../lib/amounts';
 import { ignoreFailure } from '../../../lib/errors';
 import { quoteTitles } from '../logic/describeRestore';
 
+const DISCARD_QUESTION: Question = {
+  title: 'Discard this backup?',
+  message: 'It isn’t kept unless you save or share it.',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
 type BackupSheetProps = { backup: Backup; onClose: () => void };
 
 export default function BackupSheet({ backup, onClose }: BackupSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { sharing } = useServices();
   const showToast = useToast();
+  const confirm = useConfirm();
   const wasShared = useRef(false);
+  const wasSaved = useRef(false);
 
   const share = useAction(async () => {
     wasShared.current = true;
@@ -31,12 +42,16 @@ export default function BackupSheet({ backup, onClose }: BackupSheetProps): Reac
   }, 'Couldn’t share the backup.');
 
   const save = useAction(async () => {
-    if (await sharing.saveToFolder(backup.uri, 'zip')) showToast('Backup saved');
+    if (!(await sharing.saveToFolder(backup.uri, 'zip'))) return;
+    wasSaved.current = true;
+    showToast('Backup saved');
   }, 'Couldn’t save the backup there. Try another folder.');
 
-  function handleClose(): void {
+  async function handleClose(): Promise<void> {
+    if (save.isBusy) return;
+    if (!wasShared.current && !wasSaved.current && !(await confirm(DISCARD_QUESTION))) return;
     // The app that it was shared with may still be reading it. Then it goes at the next launch.
-    if (!wasShared.current && !save.isBusy) dispatch(discardBackup()).catch(ignoreFailure);
+    if (!wasShared.current) dispatch(discardBackup()).catch(ignoreFailure);
     onClose();
   }
 

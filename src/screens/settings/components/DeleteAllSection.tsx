@@ -24,10 +24,10 @@ export default function DeleteAllSection(): ReactElement {
   }, 'Some data couldn’t be deleted. Please try again.');
 
   async function handlePress(): Promise<void> {
-    const documents = documentCount > 0 ? `${countOf(documentCount, 'document')}, and ` : '';
+    const documents = documentCount > 0 ? `${countOf(documentCount, 'document')}, ` : '';
     const isConfirmed = await confirm({
       title: 'Delete all data?',
-      message: `This removes ${documents}your signatures and settings from this phone. It can’t be undone.`,
+      message: `This removes ${documents}your signatures and your settings from this phone. It can’t be undone.`,
       confirmLabel: 'Delete all',
       isDestructive: true,
     });

@@ -30,7 +30,8 @@ export function useTransfer({ busyTitle, failureTitle, work }: TransferPlan): Tr
   const [status, setStatus] = useState<ProgressCardProps | null>(null);
 
   function showProgress({ doneBytes, totalBytes }: TransferProgress, controller: AbortController): void {
-    const [done, total] = [doneBytes, totalBytes].map((bytes) => Math.ceil(bytes / BYTES_PER_MEGABYTE));
+    const done = Math.floor(doneBytes / BYTES_PER_MEGABYTE);
+    const total = Math.ceil(totalBytes / BYTES_PER_MEGABYTE);
     setStatus({
       title: busyTitle,
       message: `Copying ${total} MB. Keep Dogear open.`,
