@@ -18,19 +18,19 @@ export default function App({ services }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.app}>
       <StatusBar style="dark" />
-      <ErrorBoundary>
-        <SafeAreaProvider>
-          <ServicesContext value={services}>
-            <LaunchGate>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <LaunchGate>
+            <ErrorBoundary>
               <NavigationContainer>
                 <InterfaceHost>
                   <RootNavigator />
                 </InterfaceHost>
               </NavigationContainer>
-            </LaunchGate>
-          </ServicesContext>
-        </SafeAreaProvider>
-      </ErrorBoundary>
+            </ErrorBoundary>
+          </LaunchGate>
+        </ServicesContext>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

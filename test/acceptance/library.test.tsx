@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import App from '../../App';
 import { headKey } from '../../src/app/documents/storage/keys';
 import { STORAGE_FULL_MESSAGE } from '../../src/lib/errors';
 import { colors } from '../../src/styles/theme';
@@ -138,6 +139,19 @@ describe('a long press', () => {
 
     expect(await screen.findByText('Biology')).toBeVisible();
   });
+});
+
+test('an app that Android mounts anew carries on with the store that it had', async () => {
+  const phone = new TestPhone();
+  const app = <App services={await phone.createServices()} />;
+  await render(app);
+  await screen.findByText('No documents yet');
+  await screen.unmount();
+
+  phone.disk.intercept = () => Promise.reject(new Error('A second store is reading the library.'));
+  await render(app);
+
+  expect(await screen.findByText('No documents yet')).toBeVisible();
 });
 
 describe('after a failed read', () => {

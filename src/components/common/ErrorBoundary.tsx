@@ -20,7 +20,7 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBo
     return (
       <ErrorState
         title="Something went wrong"
-        message="Your saved documents are safe on this phone."
+        message="Your saved documents are safe."
         onRetry={() => this.setState({ hasFailed: false })}
       />
     );

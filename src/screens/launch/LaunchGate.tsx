@@ -19,10 +19,11 @@ export default function LaunchGate({ children }: LaunchGateProps): ReactElement 
   const { store, hasFailed, retry } = useOpenedStore();
   // Without its fonts the app is plainer, but it works.
   const canShowText = areFontsLoaded || fontError !== null;
-  const isLaunching = !canShowText || (store === null && !hasFailed);
+  const isReady = canShowText && (store !== null || hasFailed);
 
-  // As a clean-up, this also uncovers the error boundary when the first screen fails to render.
-  useEffect(() => (isLaunching ? () => SplashScreen.hide() : undefined), [isLaunching]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   if (!canShowText) return null;
   if (store) return <Provider store={store}>{children}</Provider>;

@@ -1,11 +1,16 @@
 import { useEffect, useState } from 'react';
 
 import { openStore } from '../../app/core/openStore';
-import { useServices } from '../../app/core/services';
+import { useServices, type Services } from '../../app/core/services';
 import type { AppStore } from '../../app/core/store';
-import { ignoreFailure } from '../../lib/errors';
 
 type OpeningStore = { store: AppStore | null; hasFailed: boolean; retry: () => void };
+
+/**
+ * Android can mount the app anew while its JavaScript, with any running job, lives on. That must not open a
+ * second store: two of them would write over each other.
+ */
+const openings = new WeakMap<Services, ReturnType<typeof openStore>>();
 
 export function useOpenedStore(): OpeningStore {
   const services = useServices();
@@ -14,16 +19,15 @@ export function useOpenedStore(): OpeningStore {
 
   useEffect(() => {
     if (hasFailed) return;
-    let isCurrent = true;
-    const opening = openStore(services);
+    const opening = openings.get(services) ?? openStore(services);
+    openings.set(services, opening);
     opening.then(
-      (opened) => isCurrent && setStore(opened.store),
-      () => isCurrent && setHasFailed(true),
+      (opened) => setStore(opened.store),
+      () => {
+        openings.delete(services);
+        setHasFailed(true);
+      },
     );
-    return () => {
-      isCurrent = false;
-      opening.then(({ close }) => close()).catch(ignoreFailure);
-    };
   }, [services, hasFailed]);
 
   return { store, hasFailed, retry: () => setHasFailed(false) };
