@@ -26,7 +26,7 @@ export function createWorkerPool(limits: OcrLimits, startsWarm: boolean): Worker
   async function run(job: PageJob, signal: AbortSignal): Promise<WorkerAnswer> {
     signal.throwIfAborted();
     const task = pool.exec('read', [job]).timeout(limits.pageMs);
-    signal.addEventListener('abort', () => task.cancel());
+    signal.addEventListener('abort', () => void task.cancel());
     try {
       return await task;
     } catch (error) {

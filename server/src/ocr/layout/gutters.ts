@@ -47,7 +47,8 @@ function findLeftMargins(boxes: Box[], lineHeight: number): Box[] {
 
 function isProse(runs: Box[], lineHeight: number): boolean {
   return (
-    runs.filter((run) => widthOf(run) > SHORTEST_PROSE * lineHeight).length >= Math.max(2, 0.4 * runs.length)
+    runs.filter((run) => widthOf(run) > SHORTEST_PROSE * lineHeight).length >=
+    Math.max(FEWEST_LINES, 0.4 * runs.length)
   );
 }
 

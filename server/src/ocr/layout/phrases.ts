@@ -1,81 +1,95 @@
-import { centreY, enclose, heightOf, overlapX, overlapY, widthOf, type Box } from '../box';
-import { best, clamp, quantile, weightedMedian } from '../numbers';
+import { contains, enclose, grow, heightOf, widthOf } from '../box';
+import { clamp, quantile, weightedMedian } from '../numbers';
 import { findBlobs, type Blob } from '../picture/blobs';
-import { clutterAround } from '../picture/clutter';
-import type { GreyImage } from '../picture/greyImage';
-import type { Print } from '../picture/print';
+import { shadeOfFrame } from '../picture/ground';
+import { LARGEST_LETTER, type Print } from '../picture/print';
+import { eraseRules } from '../picture/rules';
+import { flatten, toPhoto, type Sheet } from '../picture/sheet';
+import type { InkLayer, Survey } from '../picture/survey';
 import { chainLetters } from './chains';
+import { groupWithMarks, type Inked } from './marks';
 
-/** Words that follow each other on one line, with no wide gap between them. */
-export interface Phrase extends Box {
-  blobs: Blob[];
+/** Words that follow each other on one line of the flat page, with no wide gap between them. */
+export interface Phrase extends Inked {
+  layer: InkLayer;
+  /** How dark the ground around it is: 0 for bare paper, 1 for as dark as its ink. */
+  shade: number;
 }
 
+/** In letters. The bar that joins a Devanagari word is shorter. */
+const SHORTEST_RULE = 12;
 // Against the darkness of the page's print. Writing that shows through from the back is fainter.
 const FAINTEST_BLOB = 0.3;
 const FAINTEST_PHRASE = 0.36;
-const MOST_CLUTTER = 0.45;
+const DEEPEST_SHADE = 0.2;
+/** The share of its surroundings that must be bare. Most marks of the reversed tone are holes in ordinary letters. */
+const BARE_SURROUNDINGS = { main: 0.45, reversed: 0.85 };
+const MOST_SURROUNDINGS = 0.6;
 
 export function darknessOf(blobs: Blob[]): number {
   return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
 }
 
-/** A frame, a rule, a picture or a shadow, as opposed to a letter of a title. */
-function isFurniture(blob: Blob, print: Print): boolean {
+/** A frame, a rule, a shadow or a picture, as opposed to a letter of a title. */
+function isFurniture(blob: Blob, blobs: Blob[], print: Print): boolean {
   const height = heightOf(blob);
   if (height < 4 * print.size) return false;
   const isHollow = blob.area < 0.18 * widthOf(blob) * height;
-  const isFaint = blob.darkness < 0.6 * print.darkness;
-  return isHollow || isFaint || height > 14 * Math.min(print.size, widthOf(blob));
+  const isRule = height > 12 * widthOf(blob);
+  const isAroundWriting =
+    blobs.filter((other) => contains(blob, other) && heightOf(other) > print.size / 2).length > 8;
+  return isHollow || isRule || isAroundWriting || height > LARGEST_LETTER;
 }
 
-/** A letter that touches the next line would make the phrase two lines high, so it adds only its width. */
-function toPhrase(blobs: Blob[]): Phrase {
+/** A letter that touches the next line would make the chain two lines high, so it adds only its width. */
+function encloseChain(blobs: Blob[]): Inked {
   const usualHeight = quantile(blobs.map(heightOf), 0.8);
   const { top, bottom } = enclose(blobs.filter((blob) => heightOf(blob) <= 1.8 * usualHeight));
-  return { ...enclose(blobs), top, bottom, blobs };
+  const { left, right } = enclose(blobs);
+  return { left, top, right, bottom, blobs };
 }
 
-function isMarkOf(mark: Phrase, host: Phrase): boolean {
-  const height = host.bottom - host.top;
-  if (mark.bottom < host.top - height || mark.top > host.bottom + height) return false;
-  if (mark.blobs.length > host.blobs.length) return false;
-
-  const isInside = overlapX(mark, host) > 0.7 * widthOf(mark) && overlapY(mark, host) > 0.6 * heightOf(mark);
-  const isSmall = heightOf(mark) < 0.5 * height && widthOf(mark) < 2 * height;
-  const isNear =
-    overlapX(mark, host) > -0.6 * height && Math.abs(centreY(mark) - centreY(host)) < 0.75 * height;
-  return isInside || (isSmall && isNear);
+function findFlatBlobs({ ink }: InkLayer, sheet: Sheet, print: Print): Blob[] {
+  const flatInk = flatten(ink, sheet);
+  eraseRules(flatInk, SHORTEST_RULE * print.size);
+  const blobs = findBlobs(flatInk).filter((blob) => blob.darkness > FAINTEST_BLOB * print.darkness);
+  return blobs.filter((blob) => !isFurniture(blob, blobs, print));
 }
 
-/** Gives dots, accents and punctuation to the phrase that they belong to. A speck that belongs to none is dirt. */
-function attachMarks(phrases: Phrase[], specks: Phrase[]): Phrase[] {
-  const families: Phrase[][] = [];
-  function familyOf(mark: Phrase): Phrase[] | undefined {
-    const near = families.filter((family) => isMarkOf(mark, family[0]));
-    return best(near, ([host]) => overlapY(host, mark) + Math.min(0, overlapX(host, mark)));
-  }
-
-  for (const phrase of phrases.toSorted((a, b) => widthOf(b) * heightOf(b) - widthOf(a) * heightOf(a))) {
-    const family = familyOf(phrase);
-    if (family) family.push(phrase);
-    else families.push([phrase]);
-  }
-  for (const speck of specks) familyOf(speck)?.push(speck);
-  return families.map((family) => ({ ...enclose(family), blobs: family.flatMap(({ blobs }) => blobs) }));
+function shadeAround(chain: Inked, layer: InkLayer, sheet: Sheet, share: number): number {
+  const frame = grow(chain, heightOf(chain) / 5);
+  return shadeOfFrame(layer, frame, share, ({ x, y }) => toPhoto(sheet, x, y)) / darknessOf(chain.blobs);
 }
 
-/** Groups the ink of a flat page into phrases, and leaves out what is plainly not writing. */
-export function findPhrases(flatInk: GreyImage, print: Print): Phrase[] {
-  const shortestLetter = clamp(print.size / 2, 4, 8);
-  const blobs = findBlobs(flatInk).filter(
-    (blob) => blob.darkness > FAINTEST_BLOB * print.darkness && !isFurniture(blob, print),
-  );
-  const specks = blobs.filter((blob) => heightOf(blob) < shortestLetter).map((blob) => toPhrase([blob]));
-  const phrases = chainLetters(blobs.filter((blob) => heightOf(blob) >= shortestLetter))
+function findPhrasesOfTone(survey: Survey, tone: 'main' | 'reversed', sheet: Sheet): Phrase[] {
+  const layer = survey[tone];
+  const { print } = survey.main;
+  const isLetter = (blob: Blob): boolean => heightOf(blob) >= clamp(print.size / 2, 4, 8);
+  const blobs = findFlatBlobs(layer, sheet, print);
+  const specks = blobs.filter((blob) => !isLetter(blob)).map((blob) => encloseChain([blob]));
+  const chains = chainLetters(blobs.filter(isLetter))
     .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness)
-    .map(toPhrase);
-  return attachMarks(phrases, specks).filter(
-    (phrase) => clutterAround(flatInk, phrase, heightOf(phrase) / 4) < MOST_CLUTTER,
+    .map(encloseChain)
+    .filter((chain) => shadeAround(chain, layer, sheet, BARE_SURROUNDINGS[tone]) < DEEPEST_SHADE);
+
+  return groupWithMarks(chains, specks).map((group) => ({
+    ...enclose(group),
+    blobs: group.flatMap((member) => member.blobs),
+    layer,
+    shade: shadeAround(group[0], layer, sheet, MOST_SURROUNDINGS),
+  }));
+}
+
+/** Groups the page's ink into phrases, and leaves out what is plainly not writing. */
+export function findPhrases(survey: Survey, sheet: Sheet): Phrase[] {
+  const hasReversedWriting =
+    survey.reversed.print.darkness > survey.main.print.darkness / 2 &&
+    survey.reversed.print.letters.length >= 3;
+  const reversed = hasReversedWriting ? findPhrasesOfTone(survey, 'reversed', sheet) : [];
+  const headings = reversed.filter(
+    (phrase) => phrase.blobs.length > 1 && heightOf(phrase) > survey.main.print.size / 2,
+  );
+  return [...findPhrasesOfTone(survey, 'main', sheet), ...headings].filter(
+    (phrase) => phrase.shade < DEEPEST_SHADE,
   );
 }

@@ -1,48 +1,68 @@
-import { centreX, centreY, heightOf, levelness, overlapY, widthOf, type Box } from '../box';
-import { best } from '../numbers';
+import {
+  centreX,
+  centreY,
+  enclose,
+  heightOf,
+  levelness,
+  overlapX,
+  overlapY,
+  widthOf,
+  type Box,
+} from '../box';
+import { weightedMean } from '../numbers';
+
+/** Its top and bottom are those of its widest items. */
+interface Row<Item> extends Box {
+  items: Item[];
+}
 
 /** Phrases this many line heights apart, or less, are one run of writing. */
 export const WIDEST_SPACE = 2;
 
 export function areOnSameRow(a: Box, b: Box): boolean {
-  const shorter = Math.min(heightOf(a), heightOf(b));
-  return overlapY(a, b) > 0.6 * shorter;
+  return a.top < b.bottom && b.top < a.bottom && overlapY(a, b) > 0.55 * Math.min(heightOf(a), heightOf(b));
 }
 
-/** A drop capital or a picture beside a line is not part of it, but a dash is. */
+/** A picture beside a line is not part of it, but a bullet is. */
 function areSameSize(a: Box, b: Box): boolean {
   const [shorter, taller] = heightOf(a) < heightOf(b) ? [a, b] : [b, a];
-  return heightOf(taller) < 2 * heightOf(shorter) || widthOf(shorter) < 2.5 * heightOf(taller);
+  const isSignInLine = widthOf(shorter) < 4 * heightOf(shorter) && widthOf(taller) > 2 * heightOf(taller);
+  return heightOf(taller) < (isSignInLine ? 5 : 2.3) * heightOf(shorter);
 }
 
-function standsBetween(barrier: Box, left: Box, right: Box): boolean {
-  return (
-    centreX(left) < centreX(barrier) &&
-    centreX(barrier) < centreX(right) &&
-    barrier.top < centreY(right) &&
-    centreY(right) < barrier.bottom
-  );
+function standsBetween(barrier: Box, a: Box, b: Box): boolean {
+  const areOnEitherSide = centreX(a) < centreX(barrier) !== centreX(b) < centreX(barrier);
+  return areOnEitherSide && [a, b].some((box) => barrier.top < centreY(box) && centreY(box) < barrier.bottom);
 }
 
-/** Groups boxes that stand side by side, from left to right. `widestGap` is in line heights. */
+function toRow<Item extends Box>(items: Item[]): Row<Item> {
+  return {
+    ...enclose(items),
+    top: weightedMean(items.map((item) => [item.top, widthOf(item)])),
+    bottom: weightedMean(items.map((item) => [item.bottom, widthOf(item)])),
+    items,
+  };
+}
+
+/** Groups boxes that stand side by side, each group from left to right. `widestGap` is in line heights. */
 export function groupIntoRows<Item extends Box>(boxes: Item[], widestGap: number, barriers: Box[]): Item[][] {
-  const rows: { items: Item[]; end: Box }[] = [];
-  for (const box of boxes.toSorted((a, b) => a.left - b.left)) {
-    const fitting = rows.filter(
-      ({ end }) =>
-        areOnSameRow(end, box) &&
-        areSameSize(end, box) &&
-        box.left - end.right < widestGap * Math.max(heightOf(end), heightOf(box)) &&
-        !barriers.some((barrier) => standsBetween(barrier, end, box)),
-    );
-    if (fitting.length === 0) {
-      rows.push({ items: [box], end: box });
-      continue;
+  const canJoin = (a: Box, b: Box): boolean =>
+    areOnSameRow(a, b) &&
+    areSameSize(a, b) &&
+    -overlapX(a, b) < widestGap * Math.max(heightOf(a), heightOf(b)) &&
+    !barriers.some((barrier) => standsBetween(barrier, a, b));
+
+  const rows = new Set<Row<Item>>();
+  // The widest first, since they say best where a row lies.
+  for (const box of boxes.toSorted((a, b) => widthOf(b) - widthOf(a))) {
+    let row = toRow([box]);
+    const neighbours = [...rows].filter((other) => canJoin(box, other));
+    for (const neighbour of neighbours.sort((a, b) => levelness(b, box) - levelness(a, box))) {
+      if (!canJoin(row, neighbour)) continue;
+      rows.delete(neighbour);
+      row = toRow([...row.items, ...neighbour.items]);
     }
-    const row = best(fitting, ({ end }) => levelness(end, box));
-    row.items.push(box);
-    const { top, bottom } = best(row.items.slice(-3), widthOf);
-    row.end = { top, bottom, left: row.end.left, right: Math.max(row.end.right, box.right) };
+    rows.add(row);
   }
-  return rows.map((row) => row.items);
+  return [...rows].map(({ items }) => items.sort((a, b) => a.left - b.left));
 }

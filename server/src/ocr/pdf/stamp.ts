@@ -1,8 +1,7 @@
 import { centreX, centreY } from '../box';
 import type { TextLine } from '../layout/paragraphs';
 import { sum } from '../numbers';
-import { estimatePaper, findInk } from '../picture/ink';
-import { measurePrint } from '../picture/print';
+import { findLayer } from '../picture/survey';
 import { readOutputs, renderPage, type PdfPage } from './pdfPage';
 
 // From PDFium's headers. A form object is a group, and may hold a picture.
@@ -35,7 +34,7 @@ function hasLargePicture(page: PdfPage): boolean {
 
 function countLettersOutside(page: PdfPage, lines: TextLine[]): number {
   const picture = renderPage(page, GLANCE_PIXELS);
-  const { letters } = measurePrint(findInk(picture, estimatePaper(picture)));
+  const { letters } = findLayer(picture, 'dark').print;
   return letters
     .map((letter) => ({ x: centreX(letter) / picture.width, y: centreY(letter) / picture.height }))
     .filter(

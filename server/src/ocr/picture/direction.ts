@@ -27,9 +27,9 @@ const DEGREE = Math.PI / 180;
 const MAIN_ANGLES = steps(-45, 132, 3).map((degrees) => degrees * DEGREE);
 const TILT_ANGLES = steps(-21, 21, 0.75).map((degrees) => degrees * DEGREE);
 /** In letters: a patch holds a few words of a few lines. */
-const PATCH_RADIUS = 8;
-const SAMPLES_PER_LETTER_SIDE = 4;
-const BINS_PER_RADIUS = 32;
+const PATCH_RADIUS = 10;
+const SAMPLES_PER_LETTER_SIDE = 5;
+const BINS_PER_RADIUS = 4 * PATCH_RADIUS;
 const FEWEST_SAMPLES = 60;
 const MOST_VOTERS = 100;
 /** A tilt whose slope is further than this from its neighbours' has measured a picture or a stain. */

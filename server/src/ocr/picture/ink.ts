@@ -1,11 +1,14 @@
-import { createImage, levelAt, type GreyImage } from './greyImage';
+import type { Point } from '../box';
+import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
 
 /** Lighting changes slowly, so it is measured in square cells of this many pixels a side. */
-export const CELL = 4;
+const CELL = 4;
 /** In cells. Dark shapes up to twice this thick are ink, and thicker ones are shadow or desk. */
 const STROKE_RADIUS = 6;
 /** In cells. A pixel is compared with the darkest ink this near. */
 const CONTRAST_RADIUS = 3;
+/** Against that ink. A fainter pixel is only the blur around it. */
+const HALO = 0.45;
 /** Out of 255. Anything fainter is the paper's grain. */
 const FAINTEST_INK = 26;
 /** Against the photo's bright parts. Contrast on a darker ground counts for less, since that is mostly the desk. */
@@ -53,6 +56,11 @@ export function estimatePaper(photo: GreyImage): GreyImage {
   return spread(spread(averageCells(photo), STROKE_RADIUS, 'highest'), STROKE_RADIUS + 1, 'lowest');
 }
 
+/** The brightness of the paper at a point of the photo. It is never 0, so it can be divided by. */
+export function paperAt(paper: GreyImage, { x, y }: Point): number {
+  return 1 + valueAt(paper, x / CELL, y / CELL);
+}
+
 /** How much darker than the paper each pixel of ink is. Everything else is 0. */
 export function findInk({ width, height, pixels }: GreyImage, paper: GreyImage): GreyImage {
   const ink = createImage(width, height);
@@ -79,7 +87,7 @@ function removeHalos({ width, height, pixels }: GreyImage, darkestNearby: GreyIm
     const firstCell = Math.floor(y / CELL) * darkestNearby.width;
     for (let x = 0; x < width; x++) {
       const darkness = pixels[y * width + x];
-      if (darkness > 0 && 2 * darkness < darkestNearby.pixels[firstCell + Math.floor(x / CELL)]) {
+      if (darkness > 0 && darkness < HALO * darkestNearby.pixels[firstCell + Math.floor(x / CELL)]) {
         pixels[y * width + x] = 0;
       }
     }

@@ -1,8 +1,8 @@
-import { heightOf, widthOf } from '../box';
+import { grow, heightOf, widthOf } from '../box';
 import { sum, weightedMedian } from '../numbers';
 import { findBlobs, type Blob } from './blobs';
-import { clutterAround } from './clutter';
 import type { GreyImage } from './greyImage';
+import { shadeOfFrame, type PhotoAndPaper } from './ground';
 
 /** What the page's ordinary writing looks like, whichever way it runs. */
 export interface Print {
@@ -15,12 +15,13 @@ export interface Print {
 }
 
 const SMALLEST_LETTER = 4;
-const LARGEST_LETTER = 250;
+export const LARGEST_LETTER = 250;
 /** Rules and wood grain are longer than this many times their thickness. */
 const LONGEST_LETTER = 8;
 /** Frames and outlines fill less of their box than this. */
 const THINNEST_FILL = 0.12;
-const MOST_CLUTTER = 0.35;
+/** Of the ground around a letter, against its ink. */
+const DEEPEST_SHADE = 0.2;
 const FULL_WEIGHT_SIZE = 40;
 
 const shorterSide = (blob: Blob): number => Math.min(widthOf(blob), heightOf(blob));
@@ -37,10 +38,12 @@ function hasLetterShape(blob: Blob): boolean {
   );
 }
 
-export function measurePrint(ink: GreyImage): Print {
+export function measurePrint(ink: GreyImage, page: PhotoAndPaper): Print {
   const shaped = findBlobs(ink)
     .filter(hasLetterShape)
-    .filter((blob) => clutterAround(ink, blob, 0.7 * shorterSide(blob)) < MOST_CLUTTER);
+    .filter(
+      (blob) => shadeOfFrame(page, grow(blob, 0.6 * shorterSide(blob)), 0.55) < DEEPEST_SHADE * blob.darkness,
+    );
   const darkness = weightedMedian(shaped.map((blob) => [blob.darkness, weigh(blob)]));
   const size = weightedMedian(shaped.map((blob) => [shorterSide(blob), weigh(blob)]));
   const letters = shaped.filter(

@@ -1,6 +1,6 @@
-import { heightOf, widthOf, type Box } from '../box';
+import { centreY, heightOf, widthOf, type Box } from '../box';
 import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
-import { CELL } from './ink';
+import { paperAt } from './ink';
 import { toPhoto, type Sheet } from './sheet';
 import type { InkLayer, Survey } from './survey';
 
@@ -13,6 +13,9 @@ const WRITING_HEIGHT = STRIP_HEIGHT - 2 * MARGIN_ABOVE;
 const MARGIN_BESIDE = 4;
 /** What is cut from around the writing's box, for the soft edges of its strokes. */
 const BLEED = 2;
+/** How far past the box to look for a full stop that was too faint to be found with the letters. */
+const REACH = 10;
+const FAINTEST_DOT = 190;
 
 const DARKEST_SHARE = 0.02;
 /** From this far between ink and paper, a pixel is white. That hides grain, and print from the other side. */
@@ -27,6 +30,16 @@ function stretchContrast(strip: GreyImage): GreyImage {
   };
 }
 
+function trimToInk(strip: GreyImage): GreyImage {
+  let [left, right] = [strip.width, 0];
+  for (let index = 0; index < strip.pixels.length; index++) {
+    if (strip.pixels[index] > FAINTEST_DOT) continue;
+    left = Math.min(left, index % strip.width);
+    right = Math.max(right, index % strip.width);
+  }
+  return left <= right ? sliceStrip(strip, left, right + 1) : strip;
+}
+
 /** The line at `box` on the sheet: straight, evenly lit, and dark on white. */
 export function cutStrip(
   { picture, scale }: Survey,
@@ -35,13 +48,13 @@ export function cutStrip(
   box: Box,
 ): GreyImage {
   const step = heightOf(box) / WRITING_HEIGHT;
-  const strip = createImage(Math.ceil(widthOf(box) / step) + 2 * MARGIN_BESIDE, STRIP_HEIGHT);
+  const strip = createImage(Math.ceil(widthOf(box) / step) + 2 * (REACH + MARGIN_BESIDE), STRIP_HEIGHT);
   strip.pixels.fill(255);
-  for (let column = MARGIN_BESIDE - BLEED; column < strip.width - MARGIN_BESIDE + BLEED; column++) {
-    const across = box.left + (column + 0.5 - MARGIN_BESIDE) * step;
+  for (let column = MARGIN_BESIDE; column < strip.width - MARGIN_BESIDE; column++) {
+    const across = box.left + (column + 0.5 - REACH - MARGIN_BESIDE) * step;
     const top = toPhoto(sheet, across, box.top);
     const bottom = toPhoto(sheet, across, box.bottom);
-    const white = 1 + valueAt(paper, (top.x + bottom.x) / 2 / CELL, (top.y + bottom.y) / 2 / CELL);
+    const white = paperAt(paper, toPhoto(sheet, across, centreY(box)));
     for (let row = MARGIN_ABOVE - BLEED; row < STRIP_HEIGHT - MARGIN_ABOVE + BLEED; row++) {
       const down = (row + 0.5 - MARGIN_ABOVE) / WRITING_HEIGHT;
       const x = top.x + (bottom.x - top.x) * down;
@@ -50,7 +63,7 @@ export function cutStrip(
       strip.pixels[row * strip.width + column] = 255 * Math.min(1, (isLight ? 255 - value : value) / white);
     }
   }
-  return stretchContrast(strip);
+  return trimToInk(stretchContrast(strip));
 }
 
 export function turnOver(strip: GreyImage): GreyImage {

@@ -1,12 +1,12 @@
 import { invert, resize, type GreyImage } from './greyImage';
+import type { PhotoAndPaper } from './ground';
 import { estimatePaper, findInk } from './ink';
 import { measurePrint, type Print } from './print';
 
 /** The marks of one tone: dark on a light ground, or light on a dark one. */
-export interface InkLayer {
+export interface InkLayer extends PhotoAndPaper {
+  /** A light layer's photo is a negative. */
   isLight: boolean;
-  /** A light layer is measured on the photo's negative. */
-  paper: GreyImage;
   ink: GreyImage;
   print: Print;
 }
@@ -25,11 +25,12 @@ export interface Survey {
 const LAYER_PIXELS = 4_000_000;
 const LARGEST_ENLARGEMENT = 1.5;
 
-function findLayer(photo: GreyImage, isLight: boolean): InkLayer {
-  const darkOnLight = isLight ? invert(photo) : photo;
-  const paper = estimatePaper(darkOnLight);
-  const ink = findInk(darkOnLight, paper);
-  return { isLight, paper, ink, print: measurePrint(ink) };
+export function findLayer(original: GreyImage, tone: 'dark' | 'light'): InkLayer {
+  const isLight = tone === 'light';
+  const photo = isLight ? invert(original) : original;
+  const paper = estimatePaper(photo);
+  const ink = findInk(photo, paper);
+  return { isLight, photo, paper, ink, print: measurePrint(ink, { photo, paper }) };
 }
 
 export async function surveyPicture(picture: GreyImage): Promise<Survey> {
@@ -37,7 +38,7 @@ export async function surveyPicture(picture: GreyImage): Promise<Survey> {
     picture,
     Math.min(LARGEST_ENLARGEMENT, Math.sqrt(LAYER_PIXELS / picture.pixels.length)),
   );
-  const layers = [findLayer(photo, false), findLayer(photo, true)];
+  const layers = [findLayer(photo, 'dark'), findLayer(photo, 'light')];
   const [main, reversed] = layers.sort((a, b) => b.print.amount - a.print.amount);
   return { picture, scale: picture.width / photo.width, main, reversed };
 }

@@ -16,7 +16,7 @@ function countCharacters({ text }: ReadRun): number {
 }
 
 function standsClear(run: Run): boolean {
-  return !run.isReversed && run.darkness > 0.6 && run.clutter < 0.08;
+  return run.darkness > 0.5 && run.shade < 0.12;
 }
 
 /** By its looks alone: dark, clear of other ink, and shaped like a word or a line. */
@@ -43,6 +43,8 @@ export function dropNoise(runs: ReadRun[]): ReadRun[] {
   const text = runs.filter(isSurelyText);
   return runs.flatMap((run) => {
     if (isSurelyText(run)) return [run];
+
+    if (text.some((line) => overlapX(line, run) > 0 && overlapY(line, run) > heightOf(line) / 2)) return [];
 
     const isLongLine = run.letters >= 6 && widthOf(run) > 6 * heightOf(run);
     if (looksLikeWriting(run) && (isLongLine || isAmong(text, run))) {

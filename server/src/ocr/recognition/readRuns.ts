@@ -2,6 +2,7 @@ import type { OcrLanguage } from '@dogear/contract';
 
 import type { Run } from '../findWriting';
 import type { GreyImage } from '../picture/greyImage';
+import { afterBullet } from './bullets';
 import { guessLanguage, isLatin } from './languages';
 import { looksLikeWriting, type ReadRun } from './noise';
 import { secondOpinion } from './secondOpinion';
@@ -34,7 +35,7 @@ export async function readRuns(
   runs: Run[],
   assumed: OcrLanguage,
 ): Promise<{ language: OcrLanguage; read: ReadRun[] }> {
-  const strips = runs.map((run) => run.strip);
+  const strips = runs.map(({ strip }) => afterBullet(strip, assumed === 'ar') ?? strip);
   const { language, lines: sample } = await readSample(strips.slice(0, SAMPLE_STRIPS), assumed);
   const lines = [...sample, ...(await recogniseAll(strips.slice(SAMPLE_STRIPS), language))];
   const isLegible = confidenceOf(lines.flat()) >= LEGIBLE_PAGE;

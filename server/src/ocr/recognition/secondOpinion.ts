@@ -6,11 +6,14 @@ import { guessLanguage, isLatin, oneLanguagePerScript } from './languages';
 import { confidenceOf, recognise, textOf, type Word } from './tesseract';
 
 const DOUBTFUL = 0.7;
-const SURE = 0.85;
+const SURE = 0.8;
 /** What another script must win by. */
 const CLEAR_LEAD = 0.2;
 
-const isDoubtful = (word: Word): boolean => word.confidence < DOUBTFUL;
+/** A word in a script that the model does not know comes out below this. */
+const FOREIGN = 0.4;
+
+const seemsForeign = (word: Word): boolean => word.confidence < FOREIGN;
 
 async function inBestScript(strip: GreyImage, words: Word[], languages: OcrLanguage[]): Promise<Word[]> {
   for (const language of languages) {
@@ -26,7 +29,7 @@ function splitByDoubt(words: Word[]): Word[][] {
   const spans: Word[][] = [];
   for (const word of words) {
     const span = spans.at(-1);
-    if (span && isDoubtful(span[0]) === isDoubtful(word)) span.push(word);
+    if (span && seemsForeign(span[0]) === seemsForeign(word)) span.push(word);
     else spans.push([word]);
   }
   return spans;
@@ -35,7 +38,7 @@ function splitByDoubt(words: Word[]): Word[][] {
 /** Arabic and Hindi textbooks give names and terms in Latin letters. */
 async function withLatinTerms(strip: GreyImage, words: Word[]): Promise<Word[]> {
   const spans = splitByDoubt(words).map(async (span) => {
-    if (!isDoubtful(span[0])) return span;
+    if (!seemsForeign(span[0])) return span;
     const edges = span.flatMap(({ left, right }) => [left, right]);
     const term = await inBestScript(sliceStrip(strip, Math.min(...edges), Math.max(...edges)), span, ['en']);
     return confidenceOf(term) >= SURE ? term : span;

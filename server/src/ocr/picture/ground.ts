@@ -1,0 +1,35 @@
+import { centreY, type Box, type Point } from '../box';
+import { quantile } from '../numbers';
+import { valueAt, type GreyImage } from './greyImage';
+import { paperAt } from './ink';
+
+export interface PhotoAndPaper {
+  /** With dark writing on a light ground. */
+  photo: GreyImage;
+  paper: GreyImage;
+}
+
+/** Shares of a frame's width at which its top and bottom are looked at. */
+const STOPS = [0, 0.15, 0.3, 0.45, 0.55, 0.7, 0.85, 1];
+
+/**
+ * How much the top and bottom of `frame` differ from the paper between them, out of 255, over `share` of their length.
+ * Writing has bare paper around it. Wood grain and the holes in letters do not.
+ */
+export function shadeOfFrame(
+  { photo, paper }: PhotoAndPaper,
+  frame: Box,
+  share: number,
+  toPhoto = (point: Point) => point,
+): number {
+  const shades: number[] = [];
+  for (const stop of STOPS) {
+    const across = frame.left + stop * (frame.right - frame.left);
+    const white = paperAt(paper, toPhoto({ x: across, y: centreY(frame) }));
+    for (const edge of [frame.top, frame.bottom]) {
+      const { x, y } = toPhoto({ x: across, y: edge });
+      shades.push(Math.abs(1 - valueAt(photo, x, y) / white));
+    }
+  }
+  return 255 * quantile(shades, share);
+}
