@@ -57,17 +57,16 @@ export function imageFromPixels(skia: SkiaApi, { width, height, data }: Pixels):
 }
 
 /** The image stretched to `size`, smoothly. Its edges repeat beyond that. */
-export function imageShader(skia: SkiaApi, image: SkImage, size: Size): SkShader {
+export function imageShader(
+  skia: SkiaApi,
+  image: SkImage,
+  size: Size,
+  mipmaps = MipmapMode.Nearest,
+): SkShader {
   return withTemporaries((temporary) => {
     const scale = temporary(skia.Matrix());
     scale.scale(size.width / image.width(), size.height / image.height());
-    return image.makeShaderOptions(
-      TileMode.Clamp,
-      TileMode.Clamp,
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-      scale,
-    );
+    return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmaps, scale);
   });
 }
 

@@ -5,6 +5,14 @@ import { findSmoothAreas, type Area } from './smoothAreas';
 const DEEPEST_SHADOW = 0.22;
 /** A shadow dims red, green and blue alike, to within this factor. Coloured print does not. */
 const MAX_SHADOW_TINT = 1.6;
+/** Writing is this many times as light as what it is written on, judged by its green. */
+const DARK_MARK = 0.9;
+const LIGHT_MARK = 1.3;
+const GREEN = 1;
+/** The thickest stroke that counts as a mark. */
+const MARK_ROWS = 4;
+/** Fewer pixels than this are glints. */
+const MIN_LIGHT_MARKS = 50;
 
 /**
  * The sheet as it would look with nothing on it, from the photo and its `background`, in which the writing is
@@ -13,11 +21,11 @@ const MAX_SHADOW_TINT = 1.6;
  */
 export function barePaper(background: Pixels, photo: Pixels): Pixels {
   const areas = findSmoothAreas(background);
-  if (areas.length === 0 || isLightOnDark(photo)) {
+  const [sheet] = areas.sort((one, other) => paperScore(other) - paperScore(one));
+  if (!sheet || isLightOnDark(sheet, background, photo)) {
     return { ...background, data: new Uint8Array(background.data.length).fill(255) };
   }
 
-  const sheet = areas.reduce((best, area) => (paperScore(area) > paperScore(best) ? area : best));
   const isPaper = new Uint8Array(background.width * background.height);
   for (const area of areas) {
     if (area === sheet || isMoreOfSheet(area, sheet)) area.pixels.forEach((pixel) => (isPaper[pixel] = 1));
@@ -38,16 +46,19 @@ function isMoreOfSheet(area: Area, sheet: Area): boolean {
   return isNeutral && least >= (area.reachesMargin ? DEEPEST_SHADOW : 1);
 }
 
-/** On a blackboard or a dark slide, what stands out from its surroundings is lighter than they are. */
-function isLightOnDark({ width, data }: Pixels): boolean {
-  const twoRows = 2 * width * 4;
-  let balance = 0;
-  for (let green = twoRows + 1; green < data.length - twoRows; green += 4) {
-    const overAbove = data[green] - data[green - twoRows];
-    const overBelow = data[green] - data[green + twoRows];
-    if (overAbove * overBelow > 0) balance += overAbove * Math.abs(overBelow);
+/** A blackboard or a dark slide has light marks and hardly any dark ones. Whitening it would wipe them out. */
+function isLightOnDark(sheet: Area, background: Pixels, { width, data }: Pixels): boolean {
+  const darkMarks = sheet.pixels.filter(
+    (pixel) => data[pixel * 4 + GREEN] < DARK_MARK * background.data[pixel * 4 + GREEN],
+  ).length;
+
+  const reach = MARK_ROWS * width * 4;
+  let lightMarks = 0;
+  for (let at = reach + GREEN; at < data.length - reach; at += 4) {
+    if (data[at] > LIGHT_MARK * Math.max(sheet.color[GREEN], data[at - reach], data[at + reach]))
+      lightMarks++;
   }
-  return balance > 0;
+  return lightMarks > MIN_LIGHT_MARKS + 2 * darkMarks;
 }
 
 /** Gives every other pixel the colour of the nearest paper in four directions, the nearer the more. */

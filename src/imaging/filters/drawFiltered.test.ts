@@ -83,6 +83,15 @@ describe.each(['highContrast', 'blackAndWhite'] as const)('%s', (filter) => {
   });
 });
 
+test('dense print in dim light is not taken for a blackboard', async () => {
+  const lines =
+    '<rect width="80" height="80" fill="#707070"/><path d="M40 16V72" stroke="#303030" stroke-width="64" stroke-dasharray="2 1"/>';
+
+  const page = await renderShapes(lines, { filter: 'highContrast' });
+
+  expect(isWhite(page.colorAt({ x: 0.5, y: 0.08 }))).toBe(true);
+});
+
 test('High contrast keeps the colour of ink', () => {
   expect(isBlue(notes.highContrast.colorAt(IN_SHADOW.blueInk))).toBe(true);
 });

@@ -5,6 +5,7 @@ import type { Size } from '../../lib/geometry';
 import { withTemporaries } from '../disposal';
 import type { Filter, PageLook } from '../edits';
 import { imageShader } from '../images';
+import { MipmapMode } from '../skiaEnums';
 import type { Lighting } from './lighting';
 import { programShader } from './programShader';
 import { BLACK_AND_WHITE, HIGH_CONTRAST } from './shaders';
@@ -14,11 +15,11 @@ export type PageToFilter = { photo: SkImage; lighting: Lighting | null; size: Si
 
 /** At ±50, every tone moves by a quarter of the way from black to white. */
 const TONE_PER_STEP = 0.005;
-/** Black & white has no tones, so there brightness thins or thickens the ink. */
-const GAIN_PER_STEP = 0.002;
+/** In Black & white, brightness thins or thickens the ink. Much more than this would blacken the paper. */
+const GAIN_PER_STEP = 0.0014;
 const HARD_EDGE = 0.0001;
 /** Drawn smaller than it is, a thin stroke covers part of a pixel, and has to show as grey. */
-const SOFT_EDGE = 0.08;
+const SOFT_EDGE = 0.06;
 
 export function needsLighting(filter: Filter): boolean {
   return filter === 'highContrast' || filter === 'blackAndWhite';
@@ -41,7 +42,14 @@ function filterShader(skia: SkiaApi, { photo, lighting, size }: PageToFilter, lo
   }
   if (lighting && look.filter === 'blackAndWhite') {
     const numbers = [1 + look.brightness * GAIN_PER_STEP, size.width < photo.width() ? SOFT_EDGE : HARD_EDGE];
-    return programShader(skia, BLACK_AND_WHITE, { images: [photo, lighting.inkThreshold], numbers, size });
+    // Averaged before the threshold, thin strokes would drop out of a small preview.
+    const mipmaps = MipmapMode.None;
+    return programShader(skia, BLACK_AND_WHITE, {
+      images: [photo, lighting.inkThreshold],
+      numbers,
+      size,
+      mipmaps,
+    });
   }
   return imageShader(skia, photo, size);
 }

@@ -29,7 +29,7 @@ export const INK_THRESHOLD = `
   uniform shader darkest;
   ${LUMA}
   const half DARKEST_TINT = 0.7;
-  const half FAINTEST_INK = 0.88;
+  const half FAINTEST_INK = 0.9;
   const half BOLDNESS = 0.33;
 
   half4 main(float2 point) {

@@ -8,7 +8,7 @@ import type { FileUri } from '../../../device/files';
 import { ignoreFailure } from '../../../lib/errors';
 import { fitInside, type Size } from '../../../lib/geometry';
 
-export type ScreenshotStatus = 'drawing' | 'ready' | 'failed';
+type ScreenshotStatus = 'drawing' | 'ready' | 'failed';
 
 export type Screenshot = {
   /** The page as a PDF of its own, once it has been cut out. */

@@ -42,13 +42,14 @@ export default function DragTarget<Shape>({
   children,
 }: DragTargetProps<Shape>): ReactElement {
   const { live, frame, onDrop } = draggable;
-  const zoom = useProvided(ZoomContext);
+  const { zoom, pan: stagePan } = useProvided(ZoomContext);
   const grab = useSharedValue<{ shape: Shape; finger: Point } | null>(null);
 
   const pan = Gesture.Pan()
     .withTestId(label)
     .minDistance(DRAG_THRESHOLD)
     .maxPointers(1)
+    .blocksExternalGesture(stagePan)
     .onBegin(({ absoluteX, absoluteY }) => {
       grab.set({ shape: live.get(), finger: { x: absoluteX, y: absoluteY } });
       onHold?.(true);

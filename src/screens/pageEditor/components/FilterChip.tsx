@@ -32,7 +32,7 @@ export default function FilterChip({ filter, preview, isChosen, onPress }: Filte
       style={styles.chip}
     >
       <View style={styles.sample}>
-        <FilteredPage preview={preview} size={size} look={{ filter, brightness: 0 }} />
+        <FilteredPage preview={preview} size={size} viewport={SAMPLE} look={{ filter, brightness: 0 }} />
         <View style={[styles.rim, isChosen && styles.chosenRim]} />
       </View>
       <Text variant="caption" tone={isChosen ? 'primary' : 'supporting'} isCentered>

@@ -8,11 +8,13 @@ import type { Size } from '../../../lib/geometry';
 import type { Preview } from '../hooks/usePreview';
 import Drawing from './Drawing';
 
-type FilteredPageProps = { preview: Preview; size: Size; look?: PageLook };
+/** With a `viewport`, only that much of the page shows, from its top left. */
+type FilteredPageProps = { preview: Preview; size: Size; viewport?: Size; look?: PageLook };
 
 export default function FilteredPage({
   preview,
   size,
+  viewport = size,
   look = preview.edits,
 }: FilteredPageProps): ReactElement {
   const { skia } = useServices();
@@ -25,5 +27,5 @@ export default function FilteredPage({
       drawFiltered(skia, canvas, { photo, lighting, size: { width, height } }, { filter, brightness }),
     [skia, photo, lighting, width, height, filter, brightness],
   );
-  return <Drawing draw={draw} width={width} height={height} />;
+  return <Drawing draw={draw} width={viewport.width} height={viewport.height} />;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { pageSize } from '../../../imaging/pageSize';
 import { WHOLE_RECT, type Size } from '../../../lib/geometry';
+import { spacing } from '../../../styles/theme';
 import type { Editor } from '../hooks/useEditor';
 import type { Preview } from '../hooks/usePreview';
 import { fitFrame } from '../logic/frame';
@@ -16,9 +17,6 @@ import Zoomable from './Zoomable';
 
 type StageProps = { editor: Editor; preview: Preview };
 
-/** A phone set to Arabic mirrors layouts, and a page must not be mirrored with them. */
-const UNMIRRORED = { direction: 'ltr' } as const;
-
 /** The page, as large as it fits, under the handles of the chosen tool. */
 export default function Stage({ editor, preview }: StageProps): ReactElement {
   const [stage, setStage] = useState<Size | null>(null);
@@ -26,11 +24,7 @@ export default function Stage({ editor, preview }: StageProps): ReactElement {
   const frame = stage && fitFrame(pageSize(editor.page.sourceSize, preview.edits), extent, stage);
 
   return (
-    <View
-      testID="stage"
-      style={[styles.stage, UNMIRRORED]}
-      onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-    >
+    <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
       {frame && (
         <Zoomable size={stage} isEnabled={editor.canArrange} itemCount={editor.edits.overlays.length}>
           <View accessible role="img" aria-label="Page being edited" style={[styles.page, frame]}>
@@ -50,6 +44,7 @@ export default function Stage({ editor, preview }: StageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  // The margin keeps a zoomed white page apart from the white panel.
+  stage: { flex: 1, marginBottom: spacing.sm, overflow: 'hidden' },
   page: { position: 'absolute' },
 });

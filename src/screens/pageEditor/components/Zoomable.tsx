@@ -1,6 +1,6 @@
 import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Size } from '../../../lib/geometry';
@@ -9,7 +9,7 @@ import { NO_ZOOM, panZoom, pinchZoom, type Zoom } from '../logic/zoom';
 /** It zooms out when it is disabled, and when `itemCount` changes, so that a new item is in view. */
 type ZoomableProps = { size: Size; isEnabled: boolean; itemCount: number; children: ReactNode };
 
-export const ZoomContext = createContext<SharedValue<Zoom> | null>(null);
+export const ZoomContext = createContext<{ zoom: SharedValue<Zoom>; pan: PanGesture } | null>(null);
 
 /** Pinch and pan, for putting small text exactly on a form's line. */
 export default function Zoomable({ size, isEnabled, itemCount, children }: ZoomableProps): ReactElement {
@@ -36,7 +36,7 @@ export default function Zoomable({ size, isEnabled, itemCount, children }: Zooma
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
       <View style={styles.fill}>
         <Animated.View style={[styles.fill, zoomed]}>
-          <ZoomContext value={zoom}>{children}</ZoomContext>
+          <ZoomContext value={{ zoom, pan }}>{children}</ZoomContext>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -49,9 +49,13 @@ export function useSaving(documentId: string, editor: Editor): Saving {
     );
   }
 
-  async function applyToAllPages(): Promise<void> {
+  async function askAndApply(): Promise<void> {
     if (await confirm(APPLY_QUESTION)) await saving.run(copyLook);
   }
 
-  return { work: saving.isBusy ? work : null, save: () => saving.run(), applyToAllPages };
+  return {
+    work: saving.isBusy ? work : null,
+    save: () => void saving.run(),
+    applyToAllPages: () => void askAndApply(),
+  };
 }

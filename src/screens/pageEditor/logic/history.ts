@@ -1,6 +1,6 @@
 import { areSameEdits, type PageEdits } from '../../../imaging/edits';
 
-export const MAX_UNDO_STEPS = 20;
+const MAX_UNDO_STEPS = 20;
 
 export type History = {
   earlier: PageEdits[];

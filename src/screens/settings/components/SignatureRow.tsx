@@ -37,7 +37,12 @@ export default function SignatureRow({ signature, number }: SignatureRowProps): 
   return (
     <View style={styles.row}>
       <SignatureTile signature={signature} style={styles.tile} />
-      <IconButton icon={Trash} label={`Delete signature ${number}`} tone="danger" onPress={handleDelete} />
+      <IconButton
+        icon={Trash}
+        label={`Delete signature ${number}`}
+        tone="danger"
+        onPress={() => void handleDelete()}
+      />
       {deletion.isBusy && <ProgressDialog title="Deleting signature" />}
     </View>
   );
