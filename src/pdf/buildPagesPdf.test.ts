@@ -128,7 +128,10 @@ describe('a faulty print', () => {
   test('ends with a message when it hangs', async () => {
     const page = await redImage();
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-    const hanging = printingWith(() => new Promise(() => jest.advanceTimersByTime(PRINT_DEADLINE.ms)));
+    const hanging = printingWith(() => {
+      setImmediate(() => jest.advanceTimersByTime(PRINT_DEADLINE.ms));
+      return new Promise(() => {});
+    });
 
     await expect(buildPagesPdf(hanging, [page])).rejects.toThrow('stopped responding');
   });
