@@ -1,4 +1,4 @@
-import type { OcrLanguage, OcrReply } from '@dogear/contract';
+import { UNREADABLE_MARK, type OcrLanguage, type OcrReply } from '@dogear/contract';
 
 import { enclose, flip, mirror, type Box } from './box';
 import { findWriting, type Writing } from './findWriting';
@@ -48,10 +48,15 @@ async function findUprightWriting(survey: Survey, hint: OcrLanguage): Promise<Up
   return across.trial.confidence > Math.max(TELLING, along.trial.confidence + CLEAR_LEAD) ? across : along;
 }
 
+function joinRuns(row: ReadRun[]): string {
+  const texts = row.map((run) => run.text);
+  return texts.filter((text, index) => text !== UNREADABLE_MARK || texts[index - 1] !== text).join(' ');
+}
+
 function arrangeIntoLines(runs: ReadRun[], gutters: Box[]): (TextLine & { inPicture: Box })[] {
   const lines = groupIntoRows(runs, Infinity, gutters).map((row) => ({
     ...enclose(row),
-    text: row.map((run) => run.text).join(' '),
+    text: joinRuns(row),
     inPicture: enclose(row.map((run) => run.inPicture)),
   }));
   return inReadingOrder(lines);

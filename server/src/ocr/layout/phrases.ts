@@ -2,7 +2,7 @@ import { contains, enclose, grow, heightOf, widthOf } from '../box';
 import { clamp, quantile, weightedMedian } from '../numbers';
 import { findBlobs, type Blob } from '../picture/blobs';
 import { shadeOfFrame } from '../picture/ground';
-import { LARGEST_LETTER, type Print } from '../picture/print';
+import { hasWords, LARGEST_LETTER, type Print } from '../picture/print';
 import { eraseRules } from '../picture/rules';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
 import type { InkLayer, Survey } from '../picture/survey';
@@ -83,8 +83,7 @@ function findPhrasesOfTone(survey: Survey, tone: 'main' | 'reversed', sheet: She
 /** Groups the page's ink into phrases, and leaves out what is plainly not writing. */
 export function findPhrases(survey: Survey, sheet: Sheet): Phrase[] {
   const hasReversedWriting =
-    survey.reversed.print.darkness > survey.main.print.darkness / 2 &&
-    survey.reversed.print.letters.length >= 3;
+    survey.reversed.print.darkness > survey.main.print.darkness / 2 && hasWords(survey.reversed.print);
   const reversed = hasReversedWriting ? findPhrasesOfTone(survey, 'reversed', sheet) : [];
   const headings = reversed.filter(
     (phrase) => phrase.blobs.length > 1 && heightOf(phrase) > survey.main.print.size / 2,

@@ -1,20 +1,33 @@
-import { centreX, centreY, enclose, heightOf, overlapX, overlapY, widthOf, type Box } from '../box';
+import {
+  centreX,
+  centreY,
+  enclose,
+  heightOf,
+  levelness,
+  overlapX,
+  overlapY,
+  typicalHeight,
+  widthOf,
+  type Box,
+} from '../box';
+import { clamp, median } from '../numbers';
+import { areOnSameRow } from './rows';
 
 /** Lines that stand one under the other in a single column. */
 interface Block<Line = Box> extends Box {
   lines: Line[];
 }
 
-/** In line heights. */
-const WIDEST_LEADING = 1.2;
+function isAbove(upper: Box, lower: Box): boolean {
+  return upper.top < lower.top && overlapX(upper, lower) > 0 && !areOnSameRow(upper, lower);
+}
 
-function isJustAbove(upper: Box, lower: Box): boolean {
-  const lineHeight = Math.min(heightOf(upper), heightOf(lower));
-  return (
-    overlapX(upper, lower) > 0 &&
-    centreY(lower) - centreY(upper) > lineHeight / 2 &&
-    lower.top - upper.bottom < WIDEST_LEADING * lineHeight
-  );
+/** The widest gap between the lines of one block, on a page that may be double-spaced. */
+function widestLeading(lines: Box[]): number {
+  const gapBelow = (line: Box): number =>
+    Math.min(...lines.filter((other) => isAbove(line, other)).map((other) => other.top - line.bottom));
+  const lineHeight = typicalHeight(lines);
+  return clamp(median(lines.map(gapBelow)) + lineHeight / 2, 1.2 * lineHeight, 3 * lineHeight);
 }
 
 /** Of `neighbours`, the one nearest to `line`, unless another stands beside it, as two columns do under a title. */
@@ -27,18 +40,16 @@ function soleNeighbour<Line extends Box>(line: Line, neighbours: Line[]): Line |
 }
 
 function stackIntoBlocks<Line extends Box>(lines: Line[]): Block<Line>[] {
+  const leading = widestLeading(lines);
+  const isJustAbove = (upper: Box, lower: Box): boolean =>
+    lower.top - upper.bottom < leading && isAbove(upper, lower);
+  const linesAbove = (line: Line): Line[] => lines.filter((other) => isJustAbove(other, line));
+  const linesBelow = (line: Line): Line[] => lines.filter((other) => isJustAbove(line, other));
+
   const stacks: Line[][] = [];
   for (const line of lines.toSorted((a, b) => centreY(a) - centreY(b))) {
-    const above = soleNeighbour(
-      line,
-      lines.filter((other) => isJustAbove(other, line)),
-    );
-    const isMutual =
-      above &&
-      soleNeighbour(
-        above,
-        lines.filter((other) => isJustAbove(above, other)),
-      ) === line;
+    const above = soleNeighbour(line, linesAbove(line));
+    const isMutual = above && soleNeighbour(above, linesBelow(above)) === line;
     const stack = isMutual && stacks.find((candidate) => candidate.at(-1) === above);
     if (stack) stack.push(line);
     else stacks.push([line]);
@@ -55,7 +66,7 @@ function comesBefore(a: Block, b: Block, blocks: Block[]): boolean {
   if (a.top < b.top) return true;
 
   const isFooter =
-    a.lines.length === 1 && blocks.every((other) => other.lines.length === 1 || other.bottom < a.top);
+    a.lines.length === 1 && blocks.every((other) => other.bottom < a.top || levelness(a, other) > 0.5);
   if (isFooter) return false;
 
   // A page number or a date at the top right is no column: nothing stands to its left.

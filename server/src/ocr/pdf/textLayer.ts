@@ -87,17 +87,30 @@ function spell(line: Character[]): string {
 
 const isPrinted = ({ text }: Character): boolean => text.trim() !== '';
 
-export function readTextLayer(page: PdfPage): TextLayer {
+function findTurn({ api, handle }: PdfPage, characters: Character[]): Turn {
+  const angles = characters.filter(isPrinted).map(({ angle }) => angle);
+  const pageAngle = (api.FPDFPage_GetRotation(handle) * Math.PI) / 2;
+  return angles.length === 0 ? 0 : nearestTurn(-median(angles) - pageAngle);
+}
+
+/** PDFium orders lines as they are shown, which on a sideways page can be backwards. */
+function readCharactersUpright(page: PdfPage, turn: Turn): Character[] {
+  const { api, handle } = page;
+  const quarters = api.FPDFPage_GetRotation(handle);
+  api.FPDFPage_SetRotation(handle, (quarters + turn / 90) % 4);
   const characters = readCharacters(page);
-  const lines = splitIntoLines(characters)
+  api.FPDFPage_SetRotation(handle, quarters);
+  return characters;
+}
+
+export function readTextLayer(page: PdfPage): TextLayer {
+  const asShown = readCharacters(page);
+  const turn = findTurn(page, asShown);
+  const lines = splitIntoLines(turn === 0 ? asShown : readCharactersUpright(page, turn))
     .filter((line) => line.some(isPrinted))
     .map((line) => ({ ...toFractions(page, enclose(line.filter(isPrinted))), text: spell(line) }))
     .filter((line) => overlapX(line, WHOLE_PAGE) > 0 && overlapY(line, WHOLE_PAGE) > 0);
-  if (lines.length === 0) return { lines, turn: 0 };
-
-  const pageAngle = (page.api.FPDFPage_GetRotation(page.handle) * Math.PI) / 2;
-  const textAngle = median(characters.filter(isPrinted).map(({ angle }) => angle));
-  return { lines, turn: nearestTurn(-pageAngle - textAngle) };
+  return { lines, turn };
 }
 
 export function toReading(page: PdfPage, { lines: layerLines, turn }: TextLayer): OcrReply {

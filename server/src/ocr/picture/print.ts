@@ -51,3 +51,7 @@ export function measurePrint(ink: GreyImage, page: PhotoAndPaper): Print {
   );
   return { size, darkness, letters, amount: sum(letters.map(weigh)) };
 }
+
+export function hasWords(print: Print): boolean {
+  return print.letters.length >= 3;
+}

@@ -1,7 +1,8 @@
 import { invert, resize, type GreyImage } from './greyImage';
 import type { PhotoAndPaper } from './ground';
 import { estimatePaper, findInk } from './ink';
-import { measurePrint, type Print } from './print';
+import { hasWords, measurePrint, type Print } from './print';
+import { eraseRules } from './rules';
 
 /** The marks of one tone: dark on a light ground, or light on a dark one. */
 export interface InkLayer extends PhotoAndPaper {
@@ -24,12 +25,15 @@ export interface Survey {
 /** Enough to keep the lines of small print apart. The letters are read from the picture itself. */
 const LAYER_PIXELS = 4_000_000;
 const LARGEST_ENLARGEMENT = 1.5;
+/** In pixels. Writing that sits on a ruled line would be one blob with it. */
+const SHORTEST_RULE = 300;
 
 export function findLayer(original: GreyImage, tone: 'dark' | 'light'): InkLayer {
   const isLight = tone === 'light';
   const photo = isLight ? invert(original) : original;
   const paper = estimatePaper(photo);
   const ink = findInk(photo, paper);
+  eraseRules(ink, SHORTEST_RULE);
   return { isLight, photo, paper, ink, print: measurePrint(ink, { photo, paper }) };
 }
 
@@ -38,7 +42,9 @@ export async function surveyPicture(picture: GreyImage): Promise<Survey> {
     picture,
     Math.min(LARGEST_ENLARGEMENT, Math.sqrt(LAYER_PIXELS / picture.pixels.length)),
   );
-  const layers = [findLayer(photo, 'dark'), findLayer(photo, 'light')];
-  const [main, reversed] = layers.sort((a, b) => b.print.amount - a.print.amount);
+  const dark = findLayer(photo, 'dark');
+  const light = findLayer(photo, 'light');
+  const isLightOnDark = hasWords(light.print) && light.print.amount > dark.print.amount;
+  const [main, reversed] = isLightOnDark ? [light, dark] : [dark, light];
   return { picture, scale: picture.width / photo.width, main, reversed };
 }

@@ -2,61 +2,76 @@ import { UNREADABLE_MARK } from '@dogear/contract';
 
 import { enclose, heightOf, overlapX, overlapY, typicalHeight, widthOf } from '../box';
 import type { Run } from '../findWriting';
+import { areOnSameRow } from '../layout/rows';
 
 export interface ReadRun extends Run {
   text: string;
   confidence: number;
 }
 
+// Confidences.
 const SURE = 0.75;
+const LIKELY = 0.6;
 const READABLE = 0.45;
 
-function countCharacters({ text }: ReadRun): number {
-  return text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
-}
+const lengthInHeights = (run: Run): number => widthOf(run) / heightOf(run);
+const countCharacters = ({ text }: ReadRun): number => text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
+const isDarkOnBarePaper = (run: Run): boolean => run.darkness > 0.5 && run.shade < 0.12;
+const hasLineShape = (run: Run): boolean => run.letters >= 6 && lengthInHeights(run) > 6;
 
-function standsClear(run: Run): boolean {
-  return run.darkness > 0.5 && run.shade < 0.12;
-}
-
-/** By its looks alone: dark, clear of other ink, and shaped like a word or a line. */
 export function looksLikeWriting(run: Run): boolean {
-  return standsClear(run) && run.letters >= 2 && widthOf(run) > 2.5 * heightOf(run);
+  return isDarkOnBarePaper(run) && run.letters >= 2 && lengthInHeights(run) > 2.5;
 }
 
 /** Any speck can pass for a letter or two, but not for a word. */
 function isSurelyText(run: ReadRun): boolean {
-  return run.confidence >= SURE && countCharacters(run) >= (standsClear(run) ? 3 : 5);
+  if (hasLineShape(run)) return run.confidence >= LIKELY && countCharacters(run) >= 3;
+  return run.confidence >= SURE && countCharacters(run) >= (isDarkOnBarePaper(run) ? 3 : 5);
 }
 
-/** Whether a run lies where the page has text, and is of a size to belong to it. */
-function isAmong(text: ReadRun[], run: Run): boolean {
-  if (text.length === 0) return true;
-  const area = enclose(text);
-  const lineHeight = typicalHeight(text);
-  const hasTextSize = heightOf(run) > 0.45 * lineHeight && heightOf(run) < 4 * lineHeight;
-  return hasTextSize && overlapX(area, run) > -lineHeight && overlapY(area, run) > -5 * lineHeight;
+/** Such as a page number. A thin upright mark is read as a 1, but is more often the paper's edge. */
+function isClearNumber(run: ReadRun): boolean {
+  return (
+    /^\d+$/.test(run.text) && run.confidence >= SURE && isDarkOnBarePaper(run) && lengthInHeights(run) > 0.3
+  );
+}
+
+/** A piece of a longer run, which has been read with it. */
+function isScrapOf(line: Run, run: Run): boolean {
+  return (
+    line.letters > run.letters &&
+    areOnSameRow(line, run) &&
+    overlapX(line, run) > Math.min(widthOf(line), widthOf(run)) / 2
+  );
+}
+
+/** Whether a run lies where the page has lines, and is of a size to belong with them. */
+function isAmong(lines: Run[], run: Run): boolean {
+  const area = enclose(lines);
+  const lineHeight = typicalHeight(lines);
+  const hasTheirSize = heightOf(run) > 0.45 * lineHeight && heightOf(run) < 4 * lineHeight;
+  return hasTheirSize && overlapX(area, run) > -lineHeight && overlapY(area, run) > -5 * lineHeight;
+}
+
+/** Decides on a run that was not read surely, by the plain `lines` of its page. */
+function isWriting(run: ReadRun, lines: Run[]): boolean {
+  if (lines.some((line) => isScrapOf(line, run))) return false;
+  if (lines.includes(run) || isClearNumber(run)) return true;
+  if (lines.length === 0) return looksLikeWriting(run);
+
+  const isSmearedLine = lengthInHeights(run) > 4;
+  const isShortWord = run.confidence >= LIKELY && countCharacters(run) > 0;
+  return (
+    isDarkOnBarePaper(run) && isAmong(lines, run) && (looksLikeWriting(run) || isSmearedLine || isShortWord)
+  );
 }
 
 /** Leaves out what is not writing, and marks writing that could not be read. */
 export function dropNoise(runs: ReadRun[]): ReadRun[] {
-  const text = runs.filter(isSurelyText);
-  return runs.flatMap((run) => {
-    if (isSurelyText(run)) return [run];
-
-    if (text.some((line) => overlapX(line, run) > 0 && overlapY(line, run) > heightOf(line) / 2)) return [];
-
-    const isLongLine = run.letters >= 6 && widthOf(run) > 6 * heightOf(run);
-    if (looksLikeWriting(run) && (isLongLine || isAmong(text, run))) {
-      return [run.confidence >= READABLE ? run : { ...run, text: UNREADABLE_MARK }];
-    }
-    if (isLongLine && run.confidence >= 0.6) return [run];
-
-    // A page number or a table's cell: too short to be judged by its shape.
-    const isNumber =
-      /^[\d.,%]+$/.test(run.text) && run.confidence >= 0.85 && widthOf(run) > 0.3 * heightOf(run);
-    const isShortWord =
-      run.confidence >= 0.6 && countCharacters(run) > 0 && text.length > 0 && isAmong(text, run);
-    return standsClear(run) && (isNumber || isShortWord) ? [run] : [];
-  });
+  const lines = runs.filter((run) => isSurelyText(run) || (hasLineShape(run) && isDarkOnBarePaper(run)));
+  // Where nothing at all was read surely, a middling confidence is luck.
+  const readable = runs.some(isSurelyText) ? READABLE : SURE;
+  return runs
+    .filter((run) => isSurelyText(run) || isWriting(run, lines))
+    .map((run) => (run.confidence >= readable ? run : { ...run, text: UNREADABLE_MARK }));
 }

@@ -42,15 +42,11 @@ export async function readRuns(
 
   const read: ReadRun[] = [];
   for (const [index, run] of runs.entries()) {
+    const strip = strips[index];
     const words =
-      isLegible && looksLikeWriting(run)
-        ? await secondOpinion(run.strip, lines[index], language)
-        : lines[index];
-    read.push({
-      ...run,
-      text: mendSlips(textOf(words), run.strip, language),
-      confidence: confidenceOf(words),
-    });
+      isLegible && looksLikeWriting(run) ? await secondOpinion(strip, lines[index], language) : lines[index];
+    const bullet = strip === run.strip ? '' : '• ';
+    read.push({ ...run, text: bullet + mendSlips(textOf(words), language), confidence: confidenceOf(words) });
   }
   return { language, read };
 }

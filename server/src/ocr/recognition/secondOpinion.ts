@@ -13,13 +13,15 @@ const CLEAR_LEAD = 0.2;
 /** A word in a script that the model does not know comes out below this. */
 const FOREIGN = 0.4;
 
+const MORE_THAN_A_SIGN = /[\p{L}\p{M}\d]{2}/u;
+
 const seemsForeign = (word: Word): boolean => word.confidence < FOREIGN;
 
 async function inBestScript(strip: GreyImage, words: Word[], languages: OcrLanguage[]): Promise<Word[]> {
   for (const language of languages) {
     const other = await recognise(strip, language);
     const isBetter = confidenceOf(other) > Math.max(DOUBTFUL, confidenceOf(words) + CLEAR_LEAD);
-    if (isBetter && /[\p{L}\p{M}]{3}|\d{2}/u.test(textOf(other))) return other;
+    if (isBetter && MORE_THAN_A_SIGN.test(textOf(other))) return other;
   }
   return words;
 }
@@ -40,8 +42,10 @@ async function withLatinTerms(strip: GreyImage, words: Word[]): Promise<Word[]> 
   const spans = splitByDoubt(words).map(async (span) => {
     if (!seemsForeign(span[0])) return span;
     const edges = span.flatMap(({ left, right }) => [left, right]);
-    const term = await inBestScript(sliceStrip(strip, Math.min(...edges), Math.max(...edges)), span, ['en']);
-    return confidenceOf(term) >= SURE ? term : span;
+    const inLatin = await recognise(sliceStrip(strip, Math.min(...edges), Math.max(...edges)), 'en');
+    // Tesseract's word boxes are loose, so the slice can take in a piece of the next word.
+    const term = inLatin.filter((word) => word.confidence >= SURE && MORE_THAN_A_SIGN.test(word.text));
+    return term.length > 0 && confidenceOf(inLatin) > confidenceOf(span) + CLEAR_LEAD ? term : span;
   });
   return (await Promise.all(spans)).flat();
 }
