@@ -24,21 +24,22 @@ export default function ProposalButtons({
   const accept = useAction(() => dispatch(acceptProposals(documentId, pages)), 'Couldn’t save the text.');
   const discard = useAction(() => dispatch(discardProposals(documentId, pages)));
   const isOnCard = pageNumber !== undefined;
-  const scope = isOnCard ? ` changes to page ${pageNumber}` : '';
+  const shownScope = pages.length > 1 ? ' all' : '';
+  const spokenScope = isOnCard ? ` changes to page ${pageNumber}` : shownScope;
 
   return (
     <ButtonRow>
       <Button
-        label="Discard"
-        accessibilityLabel={`Discard${scope}`}
+        label={`Discard${shownScope}`}
+        accessibilityLabel={`Discard${spokenScope}`}
         variant="neutral"
         isCompact={isOnCard}
         isBusy={discard.isBusy}
         onPress={discard.run}
       />
       <Button
-        label="Accept"
-        accessibilityLabel={`Accept${scope}`}
+        label={`Accept${shownScope}`}
+        accessibilityLabel={`Accept${spokenScope}`}
         icon={Check}
         variant={isOnCard ? 'secondary' : 'primary'}
         isCompact={isOnCard}
