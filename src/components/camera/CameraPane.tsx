@@ -67,7 +67,7 @@ export default function CameraPane({
           <EmptyState
             icon={CameraOff}
             title="Camera access is off"
-            message="Dogear needs the camera to photograph your pages. Allow it in your phone’s settings."
+            message="Dogear needs the camera to scan pages. Allow it in your phone’s settings."
           >
             <Button label="Open settings" onPress={openSettings.run} />
             {galleryButton}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import type { ChoiceProps } from './choice';
@@ -12,6 +12,8 @@ export default function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
+
   return (
     <View role="tablist" style={styles.track}>
       <ScrollView
@@ -30,7 +32,7 @@ export default function SegmentedTabs<Value extends string>({
               aria-selected={isSelected}
               disabled={option.isDisabled}
               onPress={() => onChange(option.value)}
-              style={styles.tab}
+              style={[styles.tab, hasLargeText && styles.roomyTab]}
             >
               {isSelected && <View style={styles.thumb} />}
               <Text variant="strongLabel" tone={isSelected ? 'primary' : 'supporting'}>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
   },
+  roomyTab: { paddingHorizontal: spacing.md },
   thumb: {
     ...StyleSheet.absoluteFill,
     ...shadows.faint,

@@ -19,11 +19,11 @@ type SheetProps = {
 };
 
 // A transform rather than a layout animation, which would end where the sheet was before the keyboard rose.
-const RISE: CSSAnimationProperties = {
+const RISE = {
   animationName: { from: { transform: [{ translateY: '100%' }] }, to: { transform: [{ translateY: '0%' }] } },
   animationDuration: durations.slide,
   animationTimingFunction: 'ease-out',
-};
+} satisfies CSSAnimationProperties;
 
 /** A panel that rises from the bottom edge. It is open for as long as it is mounted. */
 export default function Sheet({

@@ -31,7 +31,13 @@ export default function PageThumbnail({ page, bounds }: PageThumbnailProps): Rea
 }
 
 const styles = StyleSheet.create({
-  bounds: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  bounds: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.field,
+    pointerEvents: 'none',
+  },
   paper: {
     borderRadius: radii.sm,
     borderWidth: 1,

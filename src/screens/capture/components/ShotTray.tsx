@@ -54,15 +54,14 @@ export default function ShotTray({ shots, isFull, isCameraReady }: ShotTrayProps
           />
         </View>
       )}
-      {shots.length === 0 ? (
+      {shots.length === 0 && isCameraReady && (
         <View style={[styles.hint, styles.gutters]}>
-          {isCameraReady && (
-            <Text tone="inverse" isCentered>
-              {'Keep all four corners in view.\nDogear straightens each page for you.'}
-            </Text>
-          )}
+          <Text tone="inverse" isCentered>
+            {'Keep all four corners in view.\nDogear straightens each page for you.'}
+          </Text>
         </View>
-      ) : (
+      )}
+      {shots.length > 0 && (
         <ScrollView
           ref={scrollView}
           horizontal

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useAppDispatch, useAppSelector } from '../../../app/core/hooks';
 import { pickPhotos } from '../../../app/imports/pickPhotos';
 import { finishScan } from '../../../app/scan/finishScan';
@@ -16,7 +14,7 @@ type Tray = {
   shotsLeft: number;
   addFromGallery: Action;
   finish: Action;
-  finishProgress: Progress | null;
+  finishProgress: Progress;
 };
 
 /** The shots on their way to a document, and the ways in and out for them. Null stands for a new document. */
@@ -24,7 +22,7 @@ export function useTray(documentId: string | null, onFinished: (documentId: stri
   const dispatch = useAppDispatch();
   const shots = useAppSelector(selectShots);
   const shotsLeft = useAppSelector((state) => selectShotsLeft(state, documentId));
-  const [finishProgress, setFinishProgress] = useState<Progress | null>(null);
+  const finishProgress = { done: shots.filter(({ page }) => page).length, total: shots.length };
 
   const leave = useLeaveGuard(shots.length > 0, {
     title: `Discard ${countOf(shots.length, 'page')}?`,
@@ -39,7 +37,7 @@ export function useTray(documentId: string | null, onFinished: (documentId: stri
   }, 'The photos couldn’t be added.');
 
   const finish = useAction(async () => {
-    const id = await dispatch(finishScan(documentId, (done, total) => setFinishProgress({ done, total })));
+    const id = await dispatch(finishScan(documentId));
     leave(() => onFinished(id));
   }, 'The scan couldn’t be saved. Your pages are still in the tray.');
 

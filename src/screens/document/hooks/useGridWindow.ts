@@ -13,7 +13,7 @@ type GridWindow = {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 };
 
-const PAGES_PER_BATCH = 20;
+const PAGES_PER_BATCH = 16;
 
 /**
  * The sortable grid mounts every cell that it is given. So a long document gives it cells a batch ahead of
@@ -26,8 +26,9 @@ export function useGridWindow(pages: Page[], isDragging: boolean): GridWindow {
 
   const layout = layOutGrid(pages, screen.width);
   const drawn = pagesNearScreen(topRow, layout.rowPitch, screen.height);
+  const needsBatch = drawn.end + PAGES_PER_BATCH > mountedCount;
   // New cells would reset the order that a drag has reached.
-  if (drawn.end > mountedCount && !isDragging) setMountedCount(drawn.end + PAGES_PER_BATCH);
+  if (needsBatch && !isDragging) setMountedCount(drawn.end + 2 * PAGES_PER_BATCH);
 
   return {
     layout,

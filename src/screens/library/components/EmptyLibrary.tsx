@@ -13,7 +13,15 @@ type EmptyLibraryProps = { sources: SheetAction[] };
 
 export default function EmptyLibrary({ sources }: EmptyLibraryProps): ReactElement {
   return (
-    <ScreenBody>
+    <ScreenBody
+      footer={
+        <View style={styles.tiles}>
+          {sources.map(({ label, icon, onPress }) => (
+            <ActionTile key={label} label={label} icon={icon} onPress={onPress} />
+          ))}
+        </View>
+      }
+    >
       <UnfinishedScanCard />
       <View style={styles.welcome}>
         <PagesIllustration />
@@ -23,11 +31,6 @@ export default function EmptyLibrary({ sources }: EmptyLibraryProps): ReactEleme
         <Text variant="reading" tone="supporting" isCentered>
           Turn handouts, book pages and PDFs into text, summaries and quizzes.
         </Text>
-      </View>
-      <View style={styles.tiles}>
-        {sources.map(({ label, icon, onPress }) => (
-          <ActionTile key={label} label={label} icon={icon} onPress={onPress} />
-        ))}
       </View>
     </ScreenBody>
   );
@@ -41,5 +44,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  tiles: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
 });

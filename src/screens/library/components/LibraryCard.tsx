@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.sm },
   title: { marginEnd: sizes.target - spacing.sm },
+  snippet: { flexGrow: 1 },
   badges: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -33,12 +33,14 @@ export default function ListControls({
   return (
     <Card isRaised style={styles.card}>
       <SearchField query={query} onChange={onQueryChange} />
-      <View style={styles.sorting}>
+      <View style={styles.row}>
         <Text variant="label" tone="supporting" style={styles.status}>
           {status}
         </Text>
-        <ArrowUpDown size={sizes.smallIcon} color={colors.muted} />
-        <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
+        <View style={styles.row}>
+          <ArrowUpDown size={sizes.smallIcon} color={colors.muted} />
+          <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
+        </View>
       </View>
     </Card>
   );
@@ -46,6 +48,6 @@ export default function ListControls({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  sorting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   status: { flexGrow: 1, paddingStart: spacing.xs },
 });
