@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { ignoreFailure } from '../../lib/errors';
 import { useAppDispatch } from '../core/hooks';
@@ -24,8 +24,7 @@ const MIN_TEXT_QUERY_LENGTH = 2;
 /** Searches the titles at once and the texts in the background. `cards` must keep its identity between renders. */
 export function useLibrarySearch(cards: readonly DocumentCard[], typed: string): LibrarySearch {
   const dispatch = useAppDispatch();
-  const settled = useDeferredValue(typed);
-  const query = useMemo(() => parseQuery(settled), [settled]);
+  const query = useMemo(() => parseQuery(typed), [typed]);
   const looksInside = query.phrase.length >= MIN_TEXT_QUERY_LENGTH;
   const [found, setFound] = useState<Found>({ phrase: '', matches: [], isComplete: true });
 
