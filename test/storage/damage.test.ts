@@ -1,9 +1,9 @@
+import { openStore } from '../../src/app/core/openStore';
 import { DamagedDataError } from '../../src/app/core/storedRecord';
 import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { selectCard } from '../../src/app/documents/librarySlice';
 import { openDocument } from '../../src/app/documents/openDocument';
 import { rescueDocument } from '../../src/app/documents/rescueDocument';
-import { openStore } from '../../src/app/core/openStore';
 import { finishWrites, importFromFiles, openAll, photosOfWidths, widthsOf } from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
@@ -100,4 +100,36 @@ test('a rescue rebuilds the pages from their files after Android has dropped its
 
   expect((await store.dispatch(openDocument(documentId))).pages).toMatchObject([{ pdfPageNumber: 1 }]);
   expect(widthsOf(await store.dispatch(openDocument(photos.id)))).toEqual([40, 50]);
+});
+
+test('a document whose head has gone missing is not taken for a deleted one', async () => {
+  const phone = new TestPhone();
+  const { id, pages } = await addDocument(await phone.launch());
+  phone.disk.values.delete(`document/${id}`);
+
+  const store = await phone.launch();
+  await store.dispatch(rescueDocument(id));
+
+  expect(await openAll(store)).toMatchObject([{ pages }]);
+});
+
+test('a rescue that runs out of storage can be tried again', async () => {
+  const { phone, store, document } = await launchWithDamage(HEAD);
+  phone.disk.fillAfter(2);
+  await expect(store.dispatch(rescueDocument(document.id))).rejects.toThrow('ENOSPC');
+  phone.disk.mend();
+
+  await store.dispatch(rescueDocument(document.id));
+
+  expect(await openAll(store)).toMatchObject([{ pages: document.pages, texts: document.texts }]);
+});
+
+test('a rescue leaves out a photo that was only half written', async () => {
+  const { phone, store, document } = await launchWithDamage(PAGES);
+  const { files } = phone.disk;
+  await files.write(files.libraryUri(`documents/${document.id}/0.source.jpg`), new Uint8Array(0));
+
+  await store.dispatch(rescueDocument(document.id));
+
+  expect((await openAll(store)).map(widthsOf)).toEqual([[40, 50]]);
 });

@@ -3,9 +3,10 @@ import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { cacheFolderOf, keptPdfFolderOf } from '../../src/app/documents/documentFiles';
 import { DocumentGoneError } from '../../src/app/documents/openDocument';
 import { deletePage, renameDocument } from '../../src/app/documents/organise';
+import { selectShots } from '../../src/app/scan/scanSlice';
 import { deleteAllData } from '../../src/app/settings/deleteAllData';
 import { DEFAULT_SETTINGS, selectSettings, settingsChanged } from '../../src/app/settings/settingsSlice';
-import { importFromFiles, namedFiles, openAll } from '../helpers/libraryActions';
+import { finishWrites, importFromFiles, namedFiles, openAll, takeShots } from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
 import { TestPhone } from '../helpers/testPhone';
@@ -23,6 +24,10 @@ async function exportedDocument() {
     return JSON.stringify([...phone.disk.values]);
   }
   return { phone, store, document, allThatIsStored };
+}
+
+function killAtRemovalOfDocuments({ disk }) {
+  disk.intercept = ({ kind, target }) => kind === 'remove' && target.includes('/documents') && disk.killApp();
 }
 
 test('a deleted document leaves no key and no file', async () => {
@@ -57,17 +62,18 @@ test('a deleted page leaves none of its text', async () => {
   expect(await allThatIsStored()).not.toMatch(/mitosis/i);
 });
 
-test('an imported PDF stays until its last page is deleted', async () => {
+test.each([
+  ['stays while one of its pages does', ['One', 'Two'], 1],
+  ['goes with its last page', ['One'], 0],
+])('an imported PDF %s', async (_name, pageTexts, fileCount) => {
   const phone = new TestPhone();
   const store = await phone.launch();
-  await importFromFiles(phone, store, { name: 'Notes.pdf', bytes: await buildPdf(['One', 'Two']) });
+  await importFromFiles(phone, store, { name: 'Notes.pdf', bytes: await buildPdf(pageTexts) });
   const [{ id, pages }] = await openAll(store);
 
   await store.dispatch(deletePage(id, pages[0].id));
-  expect(phone.disk.listFiles()).toHaveLength(1);
 
-  await store.dispatch(deletePage(id, pages[1].id));
-  expect(phone.disk.listFiles()).toEqual([]);
+  expect(phone.disk.listFiles()).toHaveLength(fileCount);
 });
 
 test('Delete all data empties the library, the caches and the exports', async () => {
@@ -87,4 +93,28 @@ test('Delete all data resets the settings', async () => {
   await store.dispatch(deleteAllData());
 
   expect(selectSettings(store.getState())).toMatchObject(DEFAULT_SETTINGS);
+});
+
+test.each([
+  ['a deletion', (id) => deleteDocument(id)],
+  ['Delete all data', () => deleteAllData()],
+])('the next launch finishes %s that was killed among the files', async (_name, deletion) => {
+  const { phone, store, document } = await exportedDocument();
+  killAtRemovalOfDocuments(phone);
+  await store.dispatch(deletion(document.id)).catch(() => {});
+  phone.disk.mend();
+
+  await finishWrites(await phone.launch());
+
+  expect(phone.disk.listFiles()).toEqual([]);
+});
+
+test('a scan is not offered back after Delete all data was killed among the files', async () => {
+  const { phone, store } = await exportedDocument();
+  await takeShots(phone, store, 1);
+  killAtRemovalOfDocuments(phone);
+  await expect(store.dispatch(deleteAllData())).rejects.toThrow('killed');
+  phone.disk.mend();
+
+  expect(selectShots((await phone.launch()).getState())).toEqual([]);
 });

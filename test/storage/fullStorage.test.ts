@@ -1,5 +1,5 @@
-import { movePage, renameDocument } from '../../src/app/documents/organise';
 import { deleteDocument } from '../../src/app/documents/deleteDocument';
+import { movePage, renameDocument } from '../../src/app/documents/organise';
 import { finishScan } from '../../src/app/scan/finishScan';
 import { selectShots } from '../../src/app/scan/scanSlice';
 import { ExplainedError, explain, STORAGE_FULL_MESSAGE } from '../../src/lib/errors';
@@ -13,6 +13,7 @@ import {
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
 import { TestPhone } from '../helpers/testPhone';
+import { plainPhoto } from '../helpers/testPhotos';
 
 async function importPhoto(phone, store, documentId) {
   const { stopReason } = await importFromGallery(phone, store, await photosOfWidths(50), { documentId });
@@ -107,4 +108,46 @@ test('a head that an iPhone refuses but remembers is put back', async () => {
   await expect(store.dispatch(movePage(document.id, document.pages[1].id, 0))).rejects.toThrow();
 
   expect(await openAll(await phone.launch())).toEqual([document]);
+});
+
+test('a document is deleted although a full iPhone cannot save its list of keys', async () => {
+  const phone = new TestPhone();
+  const store = await phone.launch();
+  const { id } = await addDocument(store);
+  phone.disk.intercept = ({ kind, target }) => {
+    const hasChanged = kind === 'write' || (kind === 'remove' && phone.disk.values.delete(target));
+    if (hasChanged) throw new Error('Failed to write manifest file.');
+  };
+
+  await store.dispatch(deleteDocument(id));
+
+  expect(phone.disk.listFiles()).toEqual([]);
+});
+
+test('a photo whose page is cut short by a full Android phone is not called unreadable', async () => {
+  const phone = new TestPhone();
+  const store = await phone.launch();
+  phone.disk.intercept = ({ kind, target }) => {
+    if (kind === 'write' && target.endsWith('.page.jpg')) throw new ExplainedError(STORAGE_FULL_MESSAGE);
+  };
+
+  const result = await importFromGallery(phone, store, await photosOfWidths(50));
+
+  expect(result).toMatchObject({ unreadableNames: [], stopReason: STORAGE_FULL_MESSAGE });
+});
+
+test('half a photo, which is all that a full Android phone could convert, does not become a page', async () => {
+  const phone = new TestPhone();
+  const photo = await plainPhoto({ width: 400, height: 400 });
+  phone.overrides.photoConverter = {
+    async convert() {
+      const uri = phone.disk.files.cacheUri('converted.jpg');
+      await phone.disk.files.write(uri, photo.bytes.subarray(0, photo.bytes.length / 2));
+      return { uri, width: 400, height: 400 };
+    },
+  };
+
+  const result = await importFromGallery(phone, await phone.launch(), [photo]);
+
+  expect(result).toMatchObject({ addedCount: 0, stopReason: STORAGE_FULL_MESSAGE });
 });

@@ -1,5 +1,5 @@
-import { READ_DEADLINE } from '../../src/app/core/storedRecord';
 import { openStore } from '../../src/app/core/openStore';
+import { READ_DEADLINE } from '../../src/app/core/storedRecord';
 import { changeDocument } from '../../src/app/documents/changeDocument';
 import { selectCards } from '../../src/app/documents/librarySlice';
 import { selectSettings, settingsChanged } from '../../src/app/settings/settingsSlice';

@@ -9,8 +9,8 @@ export const FORMAT_VERSION = 1;
 export const READ_DEADLINE: Deadline = { ms: 20_000, message: 'Your phone’s storage isn’t answering.' };
 
 /**
- * iOS keeps a value of this length or more in a file of its own, and replaces that file atomically. When a
- * value shrinks below it, the file is deleted before the new value is saved.
+ * Records are padded to this length. iOS keeps such a value in a file of its own and replaces it atomically,
+ * whereas for a value that shrinks below it, the file is deleted before the new value is saved.
  */
 const MIN_ATOMIC_LENGTH = 1025;
 
@@ -56,7 +56,9 @@ export async function writeRecord(storage: KeyValueStorage, key: string, record:
 }
 
 export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
-  if (keys.length > 0) await storage.multiRemove(keys);
+  if (keys.length === 0) return;
+  // A full iPhone removes the values and then fails to save its list of keys. A second call has nothing to save.
+  await storage.multiRemove(keys).catch(() => storage.multiRemove(keys));
 }
 
 function unlessDamaged<Value>(parse: () => Value): Value {

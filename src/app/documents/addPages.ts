@@ -5,8 +5,7 @@ import { filesOf } from './documentFiles';
 import { selectCard } from './librarySlice';
 import { openDocument } from './openDocument';
 import { emptyDocument, type Document } from './records';
-import { reservationKey } from './storage/keys';
-import { removeLeftovers } from './storage/leftovers';
+import { markDisposable, removeRemains } from './storage/leftovers';
 
 /** Where pages go. A document that does not exist yet is created with its first pages, under this title. */
 export type Destination = { id: string; title: string };
@@ -22,29 +21,27 @@ export function withDocumentFolder<Result>(
   return async (dispatch, getState, services) => {
     try {
       if (selectCard(getState(), id)) await dispatch(openDocument(id));
-      else await services.writeQueue(() => services.storage.setItem(reservationKey(id), 'true'));
+      else await services.writeQueue(() => markDisposable(services, [id]));
       return await work();
     } finally {
-      if (!selectCard(getState(), id))
-        await removeLeftovers(services, [reservationKey(id)]).catch(ignoreFailure);
+      if (!selectCard(getState(), id)) await removeRemains(services, id).catch(ignoreFailure);
     }
   };
 }
 
-/** Appends pages whose files are in the document's folder. When it rejects, those files are gone. */
+/** Appends pages whose files were written within `withDocumentFolder`. A failure leaves none of those files. */
 export function addPages(
   { id, title }: Destination,
   added: Pick<Document, 'pages' | 'pdfs'>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { system }) => {
-    const newFiles = [...filesOf(added)];
     if (!selectCard(getState(), id)) {
-      return dispatch(putDocument({ ...emptyDocument(id, title, system.now()), ...added }, newFiles));
+      return dispatch(putDocument({ ...emptyDocument(id, title, system.now()), ...added }));
     }
     function append({ pages, pdfs }: Document): void {
       pages.push(...added.pages);
       pdfs.push(...added.pdfs);
     }
-    await dispatch(changeDocument(id, append, { newFiles }));
+    await dispatch(changeDocument(id, append, { newFiles: [...filesOf(added)] }));
   };
 }

@@ -2,7 +2,6 @@ import { createNextState } from '@reduxjs/toolkit';
 
 import type { AppThunk } from '../core/store';
 import { filesOf, removeExports, removeUnusedFiles } from './documentFiles';
-import { selectCard } from './librarySlice';
 import { savedDocument } from './openDocument';
 import { documentLoaded } from './openDocumentsSlice';
 import { checkRoom, MAX_PAGES } from './pageLimit';
@@ -42,19 +41,12 @@ export function changeDocument(
     });
 }
 
-/** Stores a whole document as it is given: a new one, or one that takes the place of its earlier self. */
-export function putDocument(document: Document, newFiles: string[] = []): AppThunk<Promise<void>> {
-  return (dispatch, getState, { files, sweptDocumentIds, writeQueue }) =>
+/** Stores a document that the library does not have yet. Call it within `withDocumentFolder`. */
+export function putDocument(document: Document): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { sweptDocumentIds, writeQueue }) =>
     writeQueue(async () => {
-      const card = selectCard(getState(), document.id);
-      const saved = card && !card.isDamaged ? await dispatch(savedDocument(document.id)) : null;
-      try {
-        await dispatch(commit(saved, document));
-        sweptDocumentIds.add(document.id);
-      } catch (error) {
-        await removeUnusedFiles(files, saved, newFiles);
-        throw error;
-      }
+      await dispatch(commit(null, document));
+      sweptDocumentIds.add(document.id);
     });
 }
 

@@ -3,6 +3,7 @@ import { NO_EDITS, type PageEdits } from '../../imaging/edits';
 import { findPage } from '../../imaging/findPage/findPage';
 import { renderPage } from '../../imaging/renderPage';
 import { storePhoto } from '../../imaging/storePhoto';
+import { ExplainedError, STORAGE_FULL_MESSAGE } from '../../lib/errors';
 import type { Services } from '../core/services';
 import { newFileUri, removeFiles } from './documentFiles';
 import type { ImagePage } from './records';
@@ -22,8 +23,11 @@ export async function createImagePage(
   const { files, system } = services;
   const sourceUri = newFileUri(system, folder, 'source', 'jpg');
   try {
-    const sourceSize = await storePhoto(services, photoUri, files.libraryUri(sourceUri));
-    const corners = shouldFindPage ? await findPage(services, files.libraryUri(sourceUri)) : null;
+    const sourceFile = files.libraryUri(sourceUri);
+    const sourceSize = await storePhoto(services, photoUri, sourceFile);
+    // On Android, expo-image-manipulator writes what fits on the disk and reports success.
+    if (!isWholeJpeg(await files.read(sourceFile))) throw new ExplainedError(STORAGE_FULL_MESSAGE);
+    const corners = shouldFindPage ? await findPage(services, sourceFile) : null;
     return await renderImagePage(
       services,
       { id: system.newId(), sourceUri, sourceSize },
@@ -33,6 +37,11 @@ export async function createImagePage(
     await removeFiles(files, [sourceUri]);
     throw error;
   }
+}
+
+/** Whether the file has the marker that ends a JPEG. */
+export function isWholeJpeg(bytes: Uint8Array): boolean {
+  return bytes.findLastIndex((byte, index) => byte === 0xff && bytes[index + 1] === 0xd9) !== -1;
 }
 
 /** The page with these edits, its image and thumbnail written under new names beside its source. */

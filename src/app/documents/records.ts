@@ -57,6 +57,7 @@ export const documentSchema = z.object({
   /** By page id. */
   texts: z.record(z.string(), pageTextSchema.optional()),
   summary: summarySchema.nullable(),
+  /** Oldest first, as are the quizzes. */
   translations: z.array(translationSchema),
   quizzes: z.array(quizSchema),
   exam: examSchema.nullable(),

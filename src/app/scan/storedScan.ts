@@ -2,7 +2,7 @@ import { createNextState } from '@reduxjs/toolkit';
 
 import { ignoreFailure } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
-import { DamagedDataError, readRecord, writeRecord } from '../core/storedRecord';
+import { DamagedDataError, readRecord, removeKeys, writeRecord } from '../core/storedRecord';
 import { filesOfPage, removeFiles } from '../documents/documentFiles';
 import { scanSchema, scanStored, type Scan } from './scanSlice';
 
@@ -31,7 +31,7 @@ export function changeScan(recipe: (draft: Scan) => void, newFiles: string[] = [
       try {
         const next = createNextState(saved, (draft) => void recipe(draft));
         if (next.shots.length > 0) await writeRecord(storage, SCAN_KEY, next);
-        else await storage.removeItem(SCAN_KEY);
+        else await removeKeys(storage, [SCAN_KEY]);
         dispatch(scanStored(next.shots.length > 0 ? next : null));
       } finally {
         const used = filesOfScan(getState().scan);
@@ -46,7 +46,7 @@ export function changeScan(recipe: (draft: Scan) => void, newFiles: string[] = [
 export function discardScan(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { files, storage, writeQueue }) =>
     writeQueue(async () => {
-      await storage.removeItem(SCAN_KEY);
+      await removeKeys(storage, [SCAN_KEY]);
       dispatch(scanStored(null));
       await files.remove(files.libraryUri(SCAN_FOLDER)).catch(ignoreFailure);
     });

@@ -1,8 +1,10 @@
+import { ignoreFailure } from '../../lib/errors';
 import { allDataDeleted } from '../core/allDataDeleted';
 import type { AppThunk } from '../core/store';
 import { removeKeys } from '../core/storedRecord';
-import { OWN_CACHE_FOLDER } from '../documents/documentFiles';
-import { headKey } from '../documents/storage/keys';
+import { DOCUMENTS_FOLDER, OWN_CACHE_FOLDER } from '../documents/documentFiles';
+import { isPartKey } from '../documents/storage/keys';
+import { markDisposable } from '../documents/storage/leftovers';
 import { forgetJobs } from '../jobs/forgetJobs';
 
 /** Where we and our libraries leave users' pages. The rest of the cache belongs to the system. */
@@ -17,19 +19,24 @@ const CACHE_FOLDERS = [
 ];
 
 export function deleteAllData(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { files, storage, writeQueue }) => {
+  return async (dispatch, getState, context) => {
+    const { files, storage, writeQueue } = context;
     await Promise.all(getState().jobs.map(({ documentId }) => dispatch(forgetJobs(documentId))));
 
     await writeQueue(async () => {
-      // Heads first and the other keys last, as for one document: the next launch finishes a deletion cut short.
-      await removeKeys(
-        storage,
-        getState().library.map(({ id }) => headKey(id)),
-      );
+      const documentIds = getState().library.map(({ id }) => id);
+      await markDisposable(context, documentIds).catch(ignoreFailure);
+      const recordKeys = (await storage.getAllKeys()).filter((key) => !isPartKey(key));
+      await removeKeys(storage, recordKeys);
       dispatch(allDataDeleted());
-      for (const name of await files.list(files.libraryUri(''))) await files.remove(files.libraryUri(name));
-      await removeKeys(storage, await storage.getAllKeys());
+
       for (const name of CACHE_FOLDERS) await files.remove(files.cacheUri(name));
+      for (const name of await files.list(files.libraryUri(''))) {
+        if (name !== DOCUMENTS_FOLDER) await files.remove(files.libraryUri(name));
+      }
+      // Last, because they take longest, and the next launch finishes with them if the app is killed.
+      await files.remove(files.libraryUri(DOCUMENTS_FOLDER));
+      await removeKeys(storage, await storage.getAllKeys());
     });
   };
 }

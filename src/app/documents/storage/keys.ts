@@ -26,9 +26,9 @@ export function addressesOf(keys: string[]): PartAddress[] {
   return addresses.sort(([, a], [, b]) => a - b);
 }
 
-/** Claims a new document's folder until its head is written, so that an import cut short is cleared away. */
-export function reservationKey(documentId: string): string {
-  return `${PART_PREFIX}${documentId}/reserved`;
+/** Set while a document is being created or deleted. Only then does a missing head mean that its files can go. */
+export function disposableKey(documentId: string): string {
+  return `${PART_PREFIX}${documentId}/disposable`;
 }
 
 export function isHeadKey(key: string): boolean {

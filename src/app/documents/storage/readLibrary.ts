@@ -3,11 +3,11 @@ import type { KeyValueStorage } from '../../../device/keyValueStorage';
 import { parseRecord } from '../../core/storedRecord';
 import { DOCUMENTS_FOLDER } from '../documentFiles';
 import { headSchema, type Head } from './head';
-import { documentIdOf, headKey, isHeadKey } from './keys';
+import { disposableKey, documentIdOf, headKey, isHeadKey } from './keys';
 
 export type StoredLibrary = {
   heads: Head[];
-  /** Documents whose head cannot be read, or that have files and no records. */
+  /** Documents whose head cannot be read, or that have files and no head. */
   damagedIds: string[];
 };
 
@@ -30,10 +30,10 @@ export async function readLibrary({
     }
   });
 
-  // Android drops its whole database when it cannot open it. The pages' files are still there.
+  // Android drops a database that it cannot open, and iOS forgets a key that it once failed to read.
   for (const id of await files.list(files.libraryUri(DOCUMENTS_FOLDER))) {
-    const hasRecords = jsonOfHead.has(headKey(id)) || keys.some((key) => documentIdOf(key) === id);
-    if (!hasRecords) library.damagedIds.push(id);
+    const hasLostHead = !jsonOfHead.has(headKey(id)) && !keys.includes(disposableKey(id));
+    if (hasLostHead) library.damagedIds.push(id);
   }
   return library;
 }

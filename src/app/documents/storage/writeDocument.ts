@@ -4,7 +4,7 @@ import { removeKeys, writeRecord } from '../../core/storedRecord';
 import { cardOf } from '../cards';
 import type { Document } from '../records';
 import { keysOfParts, readHead, type Head } from './head';
-import { headKey, partKeys, reservationKey, type PartAddress } from './keys';
+import { disposableKey, headKey, partKeys, type PartAddress } from './keys';
 import { isSamePart, partsOf, sliceJson } from './parts';
 
 type Revision = { head: Head; newEntries: [key: string, slice: string][] };
@@ -14,29 +14,34 @@ export async function writeDocument(
   storage: KeyValueStorage,
   saved: Document | null,
   next: Document,
+  firstRevision = 1,
 ): Promise<void> {
   const savedHead = saved && (await readHead(storage, next.id));
-  const { head, newEntries } = nextRevision(savedHead, saved, next);
+  const revision = savedHead ? savedHead.revision + 1 : firstRevision;
+  const { head, newEntries } = planRevision(revision, savedHead, saved, next);
 
   try {
     if (newEntries.length > 0) await storage.multiSet(newEntries);
     await writeRecord(storage, headKey(next.id), head);
   } catch (error) {
-    await removeKeys(
-      storage,
-      newEntries.map(([key]) => key),
-    ).catch(ignoreFailure);
+    const newKeys = newEntries.map(([key]) => key);
+    await removeKeys(storage, newKeys).catch(ignoreFailure);
     throw error;
   }
 
   // Only now: until the head is written, the old parts are the saved ones.
   const replaced = savedHead?.parts.filter((address) => !head.parts.includes(address));
-  const oldKeys = replaced ? keysOfParts(next.id, replaced) : [reservationKey(next.id)];
+  const oldKeys = replaced ? keysOfParts(next.id, replaced) : [disposableKey(next.id)];
   await removeKeys(storage, oldKeys).catch(ignoreFailure);
 }
 
-function nextRevision(savedHead: Head | null, saved: Document | null, next: Document): Revision {
-  const head: Head = { revision: (savedHead?.revision ?? 0) + 1, card: cardOf(next), parts: [] };
+function planRevision(
+  revision: number,
+  savedHead: Head | null,
+  saved: Document | null,
+  next: Document,
+): Revision {
+  const head: Head = { revision, card: cardOf(next), parts: [] };
   const newEntries: Revision['newEntries'] = [];
   const savedParts = saved && partsOf(saved);
 
