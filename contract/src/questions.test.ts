@@ -5,6 +5,11 @@ test.each([
   ['a ligature from a PDF', 'ﬁnal', 'final'],
   ['an accent stored apart', 'e\u0301te\u0301', 'Été'],
   ['German capitals', 'STRASSE', 'Straße'],
+  ['Arabic vowel marks', 'يَتَبَخَّرُ المَاءُ', 'يتبخر الماء'],
+  ['a stretched Arabic word', 'المـــاء', 'الماء'],
+  ['a hamza that was left off', 'الارض', 'الأرض'],
+  ['a Hindi nukta that was left off', 'जमीन', 'ज़मीन'],
+  ['a Turkish capital', 'İnsan', 'insan'],
   ['Arabic punctuation', 'الماء، والهواء؟', 'الماء والهواء'],
 ])('%s does not hide a quote', (_name, text, quote) => {
   expect(lettersOf(text)).toBe(lettersOf(quote));

@@ -1,11 +1,29 @@
-import type { Question } from './study';
+import type { Question, QuizRequest } from './study';
 
-/** A text without its case, spacing and punctuation. Quotes are looked up in this form. */
+/** Print and OCR often lack these, and a model adds or drops them as it copies. */
+const OPTIONAL_MARKS = {
+  accents: /[\u0300-\u036f]/g,
+  arabicVowelsAndTatweel: /[\u064b-\u065f\u0670\u0640]/g,
+  hindiNukta: /\u093c/g,
+};
+
+/** About one sentence. */
+const CHARACTERS_PER_QUESTION = 100;
+
+/** A text without its case, accents, spacing and punctuation. Quotes are looked up in this form. */
 export function lettersOf(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toUpperCase()
+    .replace(OPTIONAL_MARKS.accents, '')
+    .replace(OPTIONAL_MARKS.arabicVowelsAndTatweel, '')
+    .replace(OPTIONAL_MARKS.hindiNukta, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, '');
+}
+
+/** A quiz has all the questions that were asked for, unless its text is too short to hold so many. */
+export function fewestQuestionsFor({ text, count }: Pick<QuizRequest, 'text' | 'count'>): number {
+  return Math.min(count, Math.ceil(text.length / CHARACTERS_PER_QUESTION));
 }
 
 /** Signs and points inside an option count: "-1.5" is not "15". */

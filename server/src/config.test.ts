@@ -2,12 +2,12 @@ import { readConfig } from './config';
 
 const MODEL = { MODEL_BASE_URL: 'https://models.example/v1', MODEL_NAME: 'small' };
 
-test('with no settings there is no model, no proxy is trusted, and the limits are on', () => {
+test('with no settings there is no model, only a local proxy is trusted, and the limits are on', () => {
   expect(readConfig({})).toEqual({
     host: '0.0.0.0',
     port: 8787,
     model: null,
-    trustedProxies: 0,
+    trustedProxies: ['loopback'],
     ocrRequestsPerMinute: 1200,
     modelRequestsPerMinute: 120,
     modelCallsPerDay: 5000,

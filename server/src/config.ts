@@ -46,7 +46,7 @@ const environmentSchema = z
       .optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_VISION_NAME: z.string().optional(),
-    TRUST_PROXY: trustedProxiesSchema.default(0),
+    TRUST_PROXY: trustedProxiesSchema.default(['loopback']),
     OCR_REQUESTS_PER_MINUTE: limitSchema.default(1200),
     MODEL_REQUESTS_PER_MINUTE: limitSchema.default(120),
     MODEL_CALLS_PER_DAY: limitSchema.default(5000),

@@ -97,12 +97,22 @@ describe('what the app gets back', () => {
     expect(await summarise()).toEqual(SUMMARY_ANSWER);
   });
 
-  test('a reasoning model’s thoughts are left out', async () => {
-    const { client } = await connectToModel(() => completion('<think>\nFrench, then.\n</think>\n\nBonjour.'));
+  test.each([
+    ['between tags', '<think>\nFrench, then.\n</think>\n\n'],
+    ['that its template opened', 'French, then.\n</think>\n\n'],
+  ])('a reasoning model’s thoughts %s are left out', async (_name, thoughts) => {
+    const { client } = await connectToModel(() => completion(`${thoughts}Bonjour.`));
 
     const reply = await client.translate({ text: 'Hello.', language: 'fr' }, NEVER_ABORTED);
 
     expect(reply.text).toBe('Bonjour.');
+  });
+
+  test('a document about thinking tags is kept whole', async () => {
+    const text = 'The model closes its thoughts with </think> and then answers.';
+    const { client } = await connectToModel(() => completion(text));
+
+    expect(await client.improve({ text }, NEVER_ABORTED)).toEqual({ text });
   });
 
   test('a code fence around a text is taken off', async () => {

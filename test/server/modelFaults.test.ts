@@ -80,7 +80,9 @@ describe('a failure that can be retried', () => {
 
   test.each([
     ['cut off', completion('Le phare numéro', { finishReason: 'length' })],
+    ['cut off', completion('Le phare', { finishReason: 'abort' })],
     ['empty', completion(' \n')],
+    ['empty', completion('<think>French, then')],
     ['unreadable', { status: 200, body: { choices: [] } }],
   ])('a translation that is %s is not passed on', async (fault, reply) => {
     const { client } = await connectToModel(() => reply);

@@ -53,6 +53,22 @@ test('a quote may differ from the text in case, spacing and punctuation', async 
   expect(question.prompt).toBe(CANDIDATE.prompt);
 });
 
+test('a short Chinese clause is enough for a quote', async () => {
+  const written = writtenQuestions(5).map((question) => ({ ...question, quote: '水在零度结冰' }));
+  const text = '常压下，水在零度结冰。'.repeat(50);
+
+  expect(await quizFrom(completion({ questions: written }), { ...REQUEST, text })).toHaveLength(5);
+});
+
+test('a text that is too short for twenty questions gives those that it holds', async () => {
+  const questions = await quizFrom(completion({ questions: writtenQuestions(12) }), {
+    ...REQUEST,
+    count: 20,
+  });
+
+  expect(questions).toHaveLength(12);
+});
+
 test('letters that the model put before its options are taken off', async () => {
   const question = await firstQuestionWith({ options: ['A) Cliff', 'B) Reef', 'C) Harbour', 'D) Hill'] });
 

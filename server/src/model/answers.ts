@@ -13,8 +13,13 @@ const completionSchema = z.object({
   ),
 });
 
+/** Besides `length`, these are how gateways and other servers report an answer that broke off. */
+const CUT_OFF_REASONS = ['length', 'model_length', 'error', 'abort'];
+
 /** Local reasoning models put their thoughts ahead of the answer. */
-const THOUGHTS = /^\s*<think>.*?(<\/think>|$)/s;
+const TAGGED_THOUGHTS = /^\s*<think>.*?(<\/think>|$)/s;
+/** Some chat templates write the opening tag themselves, so that it is not part of the answer. */
+const UNOPENED_THOUGHTS = /^.*?<\/think>/s;
 const CODE_FENCE = /^```\w*\n(.*?)\s*```$/s;
 
 /** The model answered, but with nothing that can be passed on. Asking again may work. */
@@ -24,18 +29,20 @@ export class UnusableAnswer extends Refusal {
   }
 }
 
-export function readAnswer(completion: string): string {
+export function readAnswer(completion: string, sentText: string): string {
   const choice = parseJson(completion, completionSchema)?.choices[0];
   if (!choice) throw new UnusableAnswer('unreadable');
   if (choice.message.refusal || choice.finish_reason === 'content_filter') throw contentRefusal();
-  // Gateways report a provider that broke off half-way as `error`.
-  if (choice.finish_reason === 'length' || choice.finish_reason === 'error') {
-    throw new UnusableAnswer('cut off');
-  }
+  if (CUT_OFF_REASONS.includes(choice.finish_reason ?? '')) throw new UnusableAnswer('cut off');
 
-  const answer = choice.message.content?.replace(THOUGHTS, '').trim();
-  if (!answer || !withoutCodeFence(answer)) throw new UnusableAnswer('empty');
+  const answer = withoutThoughts(choice.message.content ?? '', sentText).trim();
+  if (withoutCodeFence(answer) === '') throw new UnusableAnswer('empty');
   return answer;
+}
+
+function withoutThoughts(content: string, sentText: string): string {
+  const answer = content.replace(TAGGED_THOUGHTS, '');
+  return sentText.includes('</think>') ? answer : answer.replace(UNOPENED_THOUGHTS, '');
 }
 
 /** A model that ignores `response_format` puts its JSON in a code fence, or after a sentence. */

@@ -29,7 +29,7 @@ export function createChatModel(endpoint: Endpoint, dailyCap: DailyCap): ChatMod
       dailyCap.spendCall();
       const { response, body } = await post(endpoint, prompt, signal);
       if (!response.ok) throw refusalForError(response, body);
-      return readAnswer(body);
+      return readAnswer(body, typeof prompt.content === 'string' ? prompt.content : '');
     },
   };
 }

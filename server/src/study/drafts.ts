@@ -6,6 +6,7 @@ import { dependsOnOrder, withoutLabels } from './optionOrder';
 
 /** A word or two is found in any text, and proves nothing. */
 const MIN_QUOTE_LETTERS = 8;
+const MIN_CHINESE_QUOTE_LETTERS = 4;
 
 const OPTION_COUNTS: Record<QuestionType, number[]> = { multipleChoice: [3, 4, 5], trueFalse: [2] };
 
@@ -33,7 +34,8 @@ export function groundedDrafts(drafts: Draft[], text: string): Draft[] {
   const textLetters = lettersOf(text);
   return drafts.filter(({ quote }) => {
     const quoteLetters = lettersOf(quote);
-    return quoteLetters.length >= MIN_QUOTE_LETTERS && textLetters.includes(quoteLetters);
+    const minLength = /\p{Script=Han}/u.test(quote) ? MIN_CHINESE_QUOTE_LETTERS : MIN_QUOTE_LETTERS;
+    return quoteLetters.length >= minLength && textLetters.includes(quoteLetters);
   });
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { QUIZ_FAILED_REASON, shuffleOptions } from '@dogear/contract';
+import { fewestQuestionsFor, QUIZ_FAILED_REASON, shuffleOptions } from '@dogear/contract';
 import type { QuestionType, QuizReply, QuizRequest } from '@dogear/contract';
 import { z } from 'zod';
 
@@ -33,8 +33,8 @@ export async function buildQuiz(
   const { text, count, type } = request;
   const written = await writeQuestions(model, request, signal);
   const drafts = groundedDrafts(validDrafts(written, type), text);
-  if (drafts.length < count) {
-    throw malformedQuiz(`${drafts.length} of ${written.length} questions were usable, and ${count} needed`);
+  if (drafts.length < fewestQuestionsFor(request)) {
+    throw malformedQuiz(`Only ${drafts.length} of ${written.length} questions were usable`);
   }
   return {
     questions: drafts.slice(0, count).map((draft) => shuffleOptions({ id: randomUUID(), type, ...draft })),

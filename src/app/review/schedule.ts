@@ -2,7 +2,8 @@ import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
 import { z } from 'zod';
 
 import { startOfDay } from '../../lib/calendarDays';
-import type { Exam, Memory, QuizQuestion, Study } from '../study/studyRecords';
+import type { Document } from '../documents/records';
+import type { Exam, Memory, QuizQuestion } from '../study/studyRecords';
 
 /** Before anyone gets up, and after the latest night of revision. */
 const STUDY_DAY_START_HOUR = 4;
@@ -34,7 +35,7 @@ export function dueTimeOf({ memory }: Pick<QuizQuestion, 'memory'>, exam: Exam |
   return Math.min(memory?.card.due ?? Infinity, ...beforeExam);
 }
 
-export function reviewTimesOf({ quizzes, exam }: Pick<Study, 'quizzes' | 'exam'>): ReviewTimes {
+export function reviewTimesOf({ quizzes, exam }: Pick<Document, 'quizzes' | 'exam'>): ReviewTimes {
   const counts = new Map<number, number>();
   for (const question of quizzes.flatMap((quiz) => quiz.questions)) {
     const dueAt = dueTimeOf(question, exam);

@@ -4,6 +4,7 @@ import type { System } from '../../device/system';
 import { ExplainedError } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
 import { openDocument } from '../documents/openDocument';
+import type { Document } from '../documents/records';
 import { readFullText } from '../text/fullText';
 import type { FullText } from '../text/fullText';
 import type { Quiz } from './studyRecords';
@@ -16,7 +17,6 @@ export function isEnoughToStudy(text: string): boolean {
   return text.trim().length >= MIN_STUDY_CHARACTERS;
 }
 
-/** A summary or translation hands on its own hash, so what is made from an outdated one is outdated too. */
 export function readSource(
   documentId: string,
   kind: Quiz['sourceKind'],
@@ -29,14 +29,26 @@ export function readSource(
     }
     if (kind === 'text') return fullText;
 
-    const { summary, translations } = await dispatch(openDocument(documentId));
-    if (kind === 'summary' && summary) {
-      return { text: summaryAsText(summary.text, summary.keyPoints), hash: summary.sourceHash, pages: [] };
-    }
-    const translation = translations.find((saved) => saved.language === language);
-    if (translation) return { text: translation.text, hash: translation.sourceHash, pages: [] };
-    throw new ExplainedError(`That ${kind} has been deleted.`);
+    const source = generatedSource(await dispatch(openDocument(documentId)), kind, language);
+    if (!source) throw new ExplainedError(`That ${kind} has been deleted.`);
+    return source;
   };
+}
+
+/** The summary or a translation. It hands on its own hash, so what is made from an outdated one is outdated too. */
+export function generatedSource(
+  { summary, translations }: Document,
+  kind: Quiz['sourceKind'],
+  language: string | null,
+): Source | null {
+  if (kind === 'summary' && summary) {
+    return { text: summaryAsText(summary.text, summary.keyPoints), hash: summary.sourceHash, pages: [] };
+  }
+  const translation = translations.find((saved) => saved.language === language);
+  if (kind === 'translation' && translation) {
+    return { text: translation.text, hash: translation.sourceHash, pages: [] };
+  }
+  return null;
 }
 
 /** The fields that every newly generated record has. */

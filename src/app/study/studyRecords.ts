@@ -82,11 +82,3 @@ export const examSchema = z.object({
   setAt: z.string(),
 });
 export type Exam = z.infer<typeof examSchema>;
-
-/** A document's study material. Lists are oldest first. */
-export type Study = {
-  summary: Summary | null;
-  translations: Translation[];
-  quizzes: Quiz[];
-  exam: Exam | null;
-};

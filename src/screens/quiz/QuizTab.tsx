@@ -55,8 +55,9 @@ export default function QuizTab({ document }: QuizTabProps): ReactElement {
     return true;
   }
 
-  if (quizzes.length === 0 && !hasEnoughText)
+  if (quizzes.length === 0 && !hasEnoughText) {
     return <ExtractTextFirst documentId={documentId} product="quiz" />;
+  }
 
   if (quizzes.length === 0) {
     return (

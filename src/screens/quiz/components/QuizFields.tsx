@@ -1,9 +1,11 @@
-import { QUESTION_COUNTS, questionTypeSchema } from '@dogear/contract';
+import { fewestQuestionsFor, QUESTION_COUNTS, questionTypeSchema } from '@dogear/contract';
 import type { ReactElement } from 'react';
 
 import type { Document } from '../../../app/documents/records';
 import type { QuizOrder } from '../../../app/study/quizJob';
+import { generatedSource } from '../../../app/study/sources';
 import type { FullText } from '../../../app/text/fullText';
+import Notice from '../../../components/common/Notice';
 import ChoiceField from '../../../components/study/ChoiceField';
 import { languageName } from '../../../lib/languageNames';
 import { TYPE_NAMES } from '../logic/quizLabels';
@@ -21,7 +23,8 @@ const TYPE_CHOICES = questionTypeSchema.options.map((value) => ({ value, label: 
 
 export default function QuizFields({ document, fullText, order, onChange }: QuizFieldsProps): ReactElement {
   const { summary, translations } = document;
-  const translation = translations.find(({ language }) => language === order.language);
+  const source = generatedSource(document, order.sourceKind, order.language) ?? fullText;
+  const isShort = fewestQuestionsFor({ text: source.text, count: order.count }) < order.count;
 
   function handleSourceChange(sourceKind: QuizOrder['sourceKind']): void {
     onChange({ sourceKind, language: sourceKind === 'translation' ? translations[0].language : null });
@@ -39,24 +42,27 @@ export default function QuizFields({ document, fullText, order, onChange }: Quiz
         value={order.sourceKind}
         onChange={handleSourceChange}
       />
-      {order.sourceKind === 'text' && <LongSourceNote source={fullText} order={order} onChange={onChange} />}
-      {translation && (
-        <>
-          <ChoiceField
-            label="Language"
-            options={translations.map(({ language }) => ({ value: language, label: languageName(language) }))}
-            value={translation.language}
-            onChange={(language) => onChange({ language })}
-          />
-          <LongSourceNote source={{ text: translation.text, pages: [] }} order={order} onChange={onChange} />
-        </>
+      {order.language !== null && (
+        <ChoiceField
+          label="Language"
+          options={translations.map(({ language }) => ({ value: language, label: languageName(language) }))}
+          value={order.language}
+          onChange={(language) => onChange({ language })}
+        />
       )}
+      <LongSourceNote source={source} order={order} onChange={onChange} />
       <ChoiceField
         label="Questions"
         options={COUNT_CHOICES}
         value={order.count}
         onChange={(count) => onChange({ count })}
       />
+      {isShort && (
+        <Notice
+          kind="info"
+          message={`This ${order.sourceKind} is short, so you may get fewer than ${order.count}.`}
+        />
+      )}
       <ChoiceField
         label="Type"
         options={TYPE_CHOICES}
