@@ -5,7 +5,7 @@ import { ImageFormat } from './skiaEnums';
 export type EncodedImage = { bytes: Uint8Array; extension: 'jpg' | 'png' };
 
 /** Below the last of these, small print grows a fringe. */
-const JPEG_QUALITIES = [80, 65, 50];
+const JPEG_QUALITIES = [80, 65, 50, 40];
 
 export function encodePng(image: SkImage): EncodedImage {
   return { bytes: image.encodeToBytes(ImageFormat.PNG), extension: 'png' };

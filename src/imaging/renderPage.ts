@@ -24,8 +24,8 @@ const BLACK_AND_WHITE_SHORT_SIDE = 1654;
 /** A small photo is enlarged where that makes outlines, added text or a signature smoother. */
 const MAX_ENLARGEMENT = 2;
 const THUMBNAIL_PIXELS = 200_000;
-/** About 210 kB for an A4 page. */
-const JPEG_BYTES_PER_PIXEL = 0.085;
+/** About 200 kB for an A4 page. */
+const JPEG_BYTES_PER_PIXEL = 0.08;
 const MIN_JPEG_BUDGET = 150_000;
 
 /** The finished page, as the preview zooms it and the PDF holds it, and its thumbnail. */
