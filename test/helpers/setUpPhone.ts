@@ -8,6 +8,9 @@ setUpTests();
 // The WebAssembly builds of Skia and PDFium decode UTF-16, which Expo's TextDecoder cannot.
 Object.assign(globalThis, { TextDecoder });
 
+// React records a stack for every element that it makes, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
+
 // Tests wait for real rendering, printing and OCR.
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -10,7 +10,6 @@ import Sheet from './Sheet';
 
 type PickerSheetProps<Value> = ChoiceProps<Value> & {
   title: string;
-  confirmLabel?: string;
   onClose: () => void;
 };
 
@@ -19,7 +18,6 @@ function PickerForm<Value extends string | number>({
   title,
   options,
   value,
-  confirmLabel = 'Done',
   onChange,
   onClose,
 }: PickerSheetProps<Value>): ReactElement {
@@ -49,7 +47,7 @@ function PickerForm<Value extends string | number>({
           ))}
         </Picker>
       </View>
-      <Button label={confirmLabel} onPress={handleConfirm} />
+      <Button label="Done" onPress={handleConfirm} />
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SheetAction } from '../../../components/common/ActionSheet';
-import ActionTile from '../../../components/common/ActionTile';
 import ScreenBody from '../../../components/common/ScreenBody';
 import Text from '../../../components/common/Text';
 import { spacing } from '../../../styles/theme';
+import ActionTile from './ActionTile';
 import PagesIllustration from './PagesIllustration';
 import UnfinishedScanCard from './UnfinishedScanCard';
 

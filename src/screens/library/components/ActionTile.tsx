@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, shadows, spacing } from '../../styles/theme';
-import Text from './Text';
-import Touchable from './Touchable';
+import Text from '../../../components/common/Text';
+import Touchable from '../../../components/common/Touchable';
+import { colors, radii, shadows, spacing } from '../../../styles/theme';
 
 type ActionTileProps = { icon: LucideIcon; label: string; onPress: () => void };
 
