@@ -22,8 +22,8 @@ export function rankResults(
   const byWords: SearchResult[] = [];
   for (const card of cards) {
     const textMatch = matchOfDocument.get(card.id) ?? null;
-    if (query.phrase === '' || hasAllWords(foldedTitleOf(card), query))
-      byTitle.push({ card, textMatch: null });
+    const isInTitle = query.phrase === '' || hasAllWords(foldedTitleOf(card), query);
+    if (isInTitle) byTitle.push({ card, textMatch: null });
     else if (textMatch?.isPhrase) byPhrase.push({ card, textMatch });
     else if (textMatch) byWords.push({ card, textMatch });
   }

@@ -28,8 +28,9 @@ export function editText(documentId: string, pageId: string, typed: string): App
       changeDocument(documentId, (draft) => {
         const problem = textProblem(typed);
         if (problem) throw new ExplainedError(problem);
-        if (!draft.pages.some(({ id }) => id === pageId))
+        if (!draft.pages.some(({ id }) => id === pageId)) {
           throw new ExplainedError('This page has been deleted.');
+        }
 
         const edited = tidyText(typed);
         if (edited === shownText(draft.texts[pageId])) return;

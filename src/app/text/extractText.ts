@@ -79,8 +79,9 @@ function readPage({ documentId, signal }: JobRun, request: PageRequest, read: Re
       const reply = await read(page, languageOfOtherPages(document, page));
       await dispatch(saveReading(documentId, request, page, reply));
     } catch (error) {
-      if (!signal.aborted)
+      if (!signal.aborted) {
         await dispatch(saveError(documentId, [request], explain(error))).catch(ignoreFailure);
+      }
       throw error;
     }
   };

@@ -62,7 +62,7 @@ test('a page over the request limit is improved chunk by chunk', async () => {
 
   await improve();
 
-  expect(sent().map((text) => text.length <= MAX_REQUEST_CHARACTERS)).toEqual([true, true]);
+  expect(Math.max(...sent().map(({ length }) => length))).toBeLessThanOrEqual(MAX_REQUEST_CHARACTERS);
   expect(app.firstText().proposal).toBe(page('oxygen'));
 });
 

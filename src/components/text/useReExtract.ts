@@ -2,8 +2,8 @@ import { useAppDispatch } from '../../app/core/hooks';
 import type { Document, Page } from '../../app/documents/records';
 import { extractPages } from '../../app/text/extractText';
 import { hasOwnWork } from '../../app/text/textRecords';
-import { useConfirm } from '../common/hooks/useConfirm';
 import { countOf } from '../../lib/amounts';
+import { useConfirm } from '../common/hooks/useConfirm';
 
 type ReExtract = (pages: Page[], options?: { forceOcr: boolean }) => Promise<void>;
 
@@ -21,7 +21,7 @@ export function useReExtract(document: Document): ReExtract {
       confirmLabel: 'Replace',
       isDestructive: true,
     };
-    if (workedCount === 0 || (await confirm(question)))
-      await dispatch(extractPages(document, pages, options));
+    if (workedCount > 0 && !(await confirm(question))) return;
+    await dispatch(extractPages(document, pages, options));
   };
 }

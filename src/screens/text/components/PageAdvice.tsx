@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../app/core/hooks';
@@ -9,18 +10,18 @@ import { useAction } from '../../../components/common/hooks/useAction';
 import { useToast } from '../../../components/common/hooks/useToast';
 import Notice from '../../../components/common/Notice';
 import { useCanStart } from '../../../components/jobs/useCanStart';
-import { useAppNavigation } from '../../../navigation/routes';
 import { useReExtract } from '../../../components/text/useReExtract';
+import Retake from './Retake';
 
 type PageAdviceProps = { document: Document; page: Page };
 
 /** What is wrong with a page's reading, if anything, and what to do about it. */
 export default function PageAdvice({ document, page }: PageAdviceProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const reExtract = useReExtract(document);
   const canExtract = useCanStart(extractionJob, document.id);
+  const [retakenPageId, setRetakenPageId] = useState<string | null>(null);
   const text = document.texts[page.id];
   const turn = turnToUpright(page, text);
 
@@ -29,10 +30,7 @@ export default function PageAdvice({ document, page }: PageAdviceProps): ReactEl
     showToast('Page turned');
   }, 'Couldn’t turn the page.');
 
-  const retake = {
-    label: 'Retake',
-    onPress: () => navigation.navigate('Capture', { documentId: document.id }),
-  };
+  const retake = { label: 'Retake', onPress: () => setRetakenPageId(page.id) };
 
   return (
     <>
@@ -50,7 +48,7 @@ export default function PageAdvice({ document, page }: PageAdviceProps): ReactEl
           title="Hard to read"
           message={
             page.kind === 'image'
-              ? 'Check the text, or retake the photo in good light and delete this one.'
+              ? 'Check the text, or retake the photo in good light.'
               : 'Check the text against the page before you study from it.'
           }
           action={page.kind === 'image' ? retake : undefined}
@@ -62,6 +60,9 @@ export default function PageAdvice({ document, page }: PageAdviceProps): ReactEl
           message={turn === 180 ? 'This page is upside down.' : 'This page is sideways.'}
           action={{ label: 'Turn it', isDisabled: setUpright.isBusy, onPress: setUpright.run }}
         />
+      )}
+      {retakenPageId !== null && (
+        <Retake documentId={document.id} pageId={retakenPageId} onClose={() => setRetakenPageId(null)} />
       )}
     </>
   );

@@ -16,8 +16,8 @@ import { hasProposal, hasWords, shownText } from '../../../app/text/textRecords'
 import ActionSheet from '../../../components/common/ActionSheet';
 import { useCopy } from '../../../components/common/hooks/useCopy';
 import { useCanStart } from '../../../components/jobs/useCanStart';
-import { useAppNavigation } from '../../../navigation/routes';
 import { useReExtract } from '../../../components/text/useReExtract';
+import { useAppNavigation } from '../../../navigation/routes';
 
 type PageMenuProps = { document: Document; page: Page; pageNumber: number; onClose: () => void };
 
