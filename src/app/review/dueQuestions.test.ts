@@ -113,6 +113,16 @@ describe('an exam', () => {
     expect(dueCountAt(AN_HOUR_LATER)).toBe(10);
   });
 
+  test('that is over does not bring up a quiz made since', async () => {
+    const { phone, store, documentId, addQuiz, dueCountAt } = await afterOneQuiz();
+    await store.dispatch(setExamDay(documentId, '2027-03-10'));
+    phone.now = NEXT_MONTH;
+
+    await addQuiz();
+
+    expect(dueCountAt(NEXT_MONTH)).toBe(5);
+  });
+
   test('cannot be set in the past', async () => {
     const { store, documentId } = await afterOneQuiz();
 

@@ -5,7 +5,7 @@ import { openDocument } from '../documents/openDocument';
 import type { Document } from '../documents/records';
 import { questionsToAsk } from '../study/askedQuestions';
 import type { AskedQuestion } from '../study/askedQuestions';
-import { countDue, dueTimeOf } from './schedule';
+import { countDue, dueTimeOf, examFor } from './schedule';
 
 /** A sitting that fits between two lectures. Whatever is left makes the next round. */
 export const MAX_ROUND_QUESTIONS = 20;
@@ -44,8 +44,12 @@ function firstDueTime({ reviewTimes }: DocumentCard): number {
 }
 
 function dueQuestionsOf(document: Document, now: number): AskedQuestion[] {
-  return document.quizzes
-    .flatMap((quiz) => questionsToAsk(document, quiz))
-    .filter((question) => dueTimeOf(question, document.exam) <= now)
-    .sort((a, b) => dueTimeOf(a, document.exam) - dueTimeOf(b, document.exam));
+  const scheduled = document.quizzes.flatMap((quiz) => {
+    const exam = examFor(quiz, document.exam);
+    return questionsToAsk(document, quiz).map((question) => ({ question, dueAt: dueTimeOf(question, exam) }));
+  });
+  return scheduled
+    .filter(({ dueAt }) => dueAt <= now)
+    .sort((a, b) => a.dueAt - b.dueAt)
+    .map(({ question }) => question);
 }

@@ -1,9 +1,9 @@
 import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
 import { z } from 'zod';
 
-import { startOfDay } from '../../lib/calendarDays';
+import { dayOf, startOfDay } from '../../lib/calendarDays';
 import type { Document } from '../documents/records';
-import type { Exam, Memory, QuizQuestion } from '../study/studyRecords';
+import type { Exam, Memory, Quiz, QuizQuestion } from '../study/studyRecords';
 
 /** Before anyone gets up, and after the latest night of revision. */
 const STUDY_DAY_START_HOUR = 4;
@@ -35,11 +35,18 @@ export function dueTimeOf({ memory }: Pick<QuizQuestion, 'memory'>, exam: Exam |
   return Math.min(memory?.card.due ?? Infinity, ...beforeExam);
 }
 
+/** The document's exam, unless it was over before the quiz was made. */
+export function examFor({ createdAt }: Quiz, exam: Exam | null): Exam | null {
+  return exam && dayOf(new Date(createdAt)) <= exam.day ? exam : null;
+}
+
 export function reviewTimesOf({ quizzes, exam }: Pick<Document, 'quizzes' | 'exam'>): ReviewTimes {
   const counts = new Map<number, number>();
-  for (const question of quizzes.flatMap((quiz) => quiz.questions)) {
-    const dueAt = dueTimeOf(question, exam);
-    if (dueAt < Infinity) counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1);
+  for (const quiz of quizzes) {
+    for (const question of quiz.questions) {
+      const dueAt = dueTimeOf(question, examFor(quiz, exam));
+      if (dueAt < Infinity) counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1);
+    }
   }
   return [...counts];
 }
