@@ -25,8 +25,17 @@ function extend(chain: Chain, letter: Blob): void {
   chain.tallest = quantile(recent.map(heightOf), 0.85);
 }
 
+/** Two letters that touch across lines make a chain two lines high. It must go on along only one of them. */
+function isOnAnotherLine(chain: Chain, letter: Blob): boolean {
+  const isFullSize = (blob: Blob): boolean => heightOf(blob) > heightOf(chain) / 3;
+  return (
+    isFullSize(letter) &&
+    chain.letters.slice(-2).some((last) => isFullSize(last) && overlapY(last, letter) < 0)
+  );
+}
+
 function canFollow(chain: Chain, letter: Blob): boolean {
-  if (letter.top > chain.bottom || letter.bottom < chain.top) return false;
+  if (letter.top > chain.bottom || letter.bottom < chain.top || isOnAnotherLine(chain, letter)) return false;
   const shorter = Math.min(heightOf(chain), heightOf(letter));
   const taller = Math.max(heightOf(chain), heightOf(letter));
   const widestGap = Math.min(Math.max(chain.tallest, heightOf(letter)), WIDEST_GAP * shorter);

@@ -16,15 +16,21 @@ export interface Phrase extends Inked {
   shade: number;
 }
 
+type Tone = 'main' | 'reversed';
+
 /** In letters. The bar that joins a Devanagari word is shorter. */
 const SHORTEST_RULE = 12;
 // Against the darkness of the page's print. Writing that shows through from the back is fainter.
 const FAINTEST_BLOB = 0.3;
 const FAINTEST_PHRASE = 0.36;
 const DEEPEST_SHADE = 0.2;
-/** The share of its surroundings that must be bare. Most marks of the reversed tone are holes in ordinary letters. */
-const BARE_SURROUNDINGS = { main: 0.45, reversed: 0.85 };
-const MOST_SURROUNDINGS = 0.6;
+/** Where to look for bare ground around a chain, in its heights, and how much of it must be bare. */
+const SURROUNDINGS = {
+  // Tightly set lines leave bare paper only at their very edge.
+  main: { distances: [0, 0.1, 0.2], share: 0.55 },
+  // Most marks of this tone are the holes in ordinary letters.
+  reversed: { distances: [0.2], share: 0.85 },
+};
 
 export function darknessOf(blobs: Blob[]): number {
   return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
@@ -56,12 +62,15 @@ function findFlatBlobs({ ink }: InkLayer, sheet: Sheet, print: Print): Blob[] {
   return blobs.filter((blob) => !isFurniture(blob, blobs, print));
 }
 
-function shadeAround(chain: Inked, layer: InkLayer, sheet: Sheet, share: number): number {
-  const frame = grow(chain, heightOf(chain) / 5);
-  return shadeOfFrame(layer, frame, share, ({ x, y }) => toPhoto(sheet, x, y)) / darknessOf(chain.blobs);
+function shadeAround(chain: Inked, survey: Survey, tone: Tone, sheet: Sheet): number {
+  const { distances, share } = SURROUNDINGS[tone];
+  const shades = distances
+    .map((distance) => grow(chain, distance * heightOf(chain)))
+    .map((frame) => shadeOfFrame(survey[tone], frame, share, ({ x, y }) => toPhoto(sheet, x, y)));
+  return Math.min(...shades) / darknessOf(chain.blobs);
 }
 
-function findPhrasesOfTone(survey: Survey, tone: 'main' | 'reversed', sheet: Sheet): Phrase[] {
+function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const layer = survey[tone];
   const { print } = survey.main;
   const isLetter = (blob: Blob): boolean => heightOf(blob) >= clamp(print.size / 2, 4, 8);
@@ -70,13 +79,13 @@ function findPhrasesOfTone(survey: Survey, tone: 'main' | 'reversed', sheet: She
   const chains = chainLetters(blobs.filter(isLetter))
     .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness)
     .map(encloseChain)
-    .filter((chain) => shadeAround(chain, layer, sheet, BARE_SURROUNDINGS[tone]) < DEEPEST_SHADE);
+    .filter((chain) => shadeAround(chain, survey, tone, sheet) < DEEPEST_SHADE);
 
   return groupWithMarks(chains, specks).map((group) => ({
     ...enclose(group),
     blobs: group.flatMap((member) => member.blobs),
     layer,
-    shade: shadeAround(group[0], layer, sheet, MOST_SURROUNDINGS),
+    shade: shadeAround(group[0], survey, tone, sheet),
   }));
 }
 

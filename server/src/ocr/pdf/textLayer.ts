@@ -24,6 +24,8 @@ const UNKNOWN = '\ufffd';
 const LAST_CODE_POINT = 0x10ffff;
 /** Ligatures and Arabic presentation forms. Normalising everything would turn x² into x2. */
 const GLYPH_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
+/** PDFium puts the sign of the Arabic ending "-an" before its letter, and after lam it repeats the ending. */
+const MISPLACED_TANWIN = / \u064bا(ل)\u064bا|\u064b([\u0621-\u064a])ا/g;
 const HYPHENATED_WORD = /(?<=\p{Ll})-\n(\p{Ll}\S*) ?/gu;
 
 function readCharacter(page: PdfPage, textPage: number, index: number): Character {
@@ -76,6 +78,7 @@ function spell(line: Character[]): string {
       .map(({ text }) => text)
       .join('')
       .replace(GLYPH_FORMS, (forms) => forms.normalize('NFKC'))
+      .replace(MISPLACED_TANWIN, '$1$2\u064bا')
       .replace(/\s+/g, ' ')
       .replace(/\p{Cc}/gu, UNKNOWN)
       // Word and PowerPoint draw their bullets with symbol fonts.

@@ -1,4 +1,4 @@
-import { centreY, type Box, type Point } from '../box';
+import { centreY, widthOf, type Box, type Point } from '../box';
 import { quantile } from '../numbers';
 import { valueAt, type GreyImage } from './greyImage';
 import { paperAt } from './ink';
@@ -9,8 +9,9 @@ export interface PhotoAndPaper {
   paper: GreyImage;
 }
 
-/** Shares of a frame's width at which its top and bottom are looked at. */
-const STOPS = [0, 0.15, 0.3, 0.45, 0.55, 0.7, 0.85, 1];
+/** In pixels, between the spots that are looked at. */
+const STRIDE = 8;
+const FEWEST_SPOTS = 8;
 
 /**
  * How much the top and bottom of `frame` differ from the paper between them, out of 255, over `share` of their length.
@@ -23,8 +24,8 @@ export function shadeOfFrame(
   toPhoto = (point: Point) => point,
 ): number {
   const shades: number[] = [];
-  for (const stop of STOPS) {
-    const across = frame.left + stop * (frame.right - frame.left);
+  const stride = Math.min(STRIDE, widthOf(frame) / FEWEST_SPOTS);
+  for (let across = frame.left + stride / 2; across < frame.right; across += stride) {
     const white = paperAt(paper, toPhoto({ x: across, y: centreY(frame) }));
     for (const edge of [frame.top, frame.bottom]) {
       const { x, y } = toPhoto({ x: across, y: edge });
