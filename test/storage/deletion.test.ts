@@ -6,6 +6,7 @@ import { deletePage, renameDocument } from '../../src/app/documents/organise';
 import { selectShots } from '../../src/app/scan/scanSlice';
 import { deleteAllData } from '../../src/app/settings/deleteAllData';
 import { DEFAULT_SETTINGS, selectSettings, settingsChanged } from '../../src/app/settings/settingsSlice';
+import { extractText } from '../../src/app/text/extractText';
 import { finishWrites, importFromFiles, namedFiles, openAll, takeShots } from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
@@ -44,6 +45,23 @@ test('a change that arrives after a deletion does not bring the document back', 
   await store.dispatch(deleteDocument(document.id));
 
   await expect(store.dispatch(renameDocument(document.id, 'Late'))).rejects.toThrow(DocumentGoneError);
+});
+
+test('a PDF that is deleted while it is being read does not come back as a damaged document', async () => {
+  const phone = new TestPhone();
+  const store = await phone.launch();
+  const id = await importFromFiles(phone, store, { name: 'Notes.pdf', bytes: await buildPdf(['One']) });
+  const uploadRemoved = new Promise((resolve) => {
+    phone.disk.intercept = ({ kind, target }) => {
+      if (!target.endsWith('.upload')) return;
+      if (kind === 'write') return store.dispatch(deleteDocument(id));
+      if (kind === 'remove') resolve(phone.disk.files.remove(target));
+    };
+  });
+
+  await Promise.all([store.dispatch(extractText(id)), uploadRemoved]);
+
+  expect(await openAll(await phone.launch())).toEqual([]);
 });
 
 test('a deleted page leaves neither its files nor an export that shows it', async () => {

@@ -1,7 +1,6 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
-import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { explain } from '../../lib/errors';
 import type { DocumentCard } from '../documents/cards';
 import { settingsNotSaved, type SettingsState } from '../settings/settingsSlice';

@@ -47,7 +47,7 @@ export function cardOf(document: Document): DocumentCard {
   };
 }
 
-export function signatureIdsOn(page: Page): string[] {
+function signatureIdsOn(page: Page): string[] {
   if (page.kind === 'pdf') return [];
   return page.edits.overlays.flatMap((overlay) => (overlay.type === 'signature' ? overlay.signatureId : []));
 }

@@ -10,16 +10,11 @@ import { prepareShot } from './prepareShot';
 import { selectShots } from './scanSlice';
 import { discardScan, SCAN_FOLDER } from './storedScan';
 
-type ProgressListener = (finishedCount: number, totalCount: number) => void;
-
 /**
  * Turns the tray into pages, and gives their document's id. With a null `documentId` they go where the scan
  * was started for. When it rejects, every shot is still in the tray.
  */
-export function finishScan(
-  documentId: string | null,
-  onProgress?: ProgressListener,
-): AppThunk<Promise<string>> {
+export function finishScan(documentId: string | null): AppThunk<Promise<string>> {
   return async (dispatch, getState, { system }) => {
     const { scan } = getState();
     if (!scan) throw new ExplainedError('Take a photo of a page first.');
@@ -27,7 +22,7 @@ export function finishScan(
 
     const allowSleep = system.keepAwake();
     try {
-      await dispatch(prepareAllShots(onProgress));
+      await dispatch(prepareAllShots());
       await dispatch(withDocumentFolder(id, () => dispatch(addShotsTo(id))));
     } finally {
       allowSleep();
@@ -37,11 +32,9 @@ export function finishScan(
   };
 }
 
-function prepareAllShots(onProgress?: ProgressListener): AppThunk<Promise<void>> {
+function prepareAllShots(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const shots = selectShots(getState());
-    for (const [index, { id }] of shots.entries()) {
-      onProgress?.(index, shots.length);
+    for (const [index, { id }] of selectShots(getState()).entries()) {
       await dispatch(prepareShot(id)).catch((cause: unknown) => {
         const unreadable = `Page ${index + 1} couldn’t be read. Remove it from the tray, then tap Done again.`;
         throw new ExplainedError(explain(cause, unreadable), { cause });

@@ -1,7 +1,7 @@
 import type { Device } from '../../../device/device';
 import type { KeyValueStorage } from '../../../device/keyValueStorage';
 import { parseRecord } from '../../core/storedRecord';
-import { DOCUMENTS_FOLDER } from '../documentFiles';
+import { DOCUMENTS_FOLDER, folderOf } from '../documentFiles';
 import { headSchema, type Head } from './head';
 import { disposableKey, documentIdOf, headKey, isHeadKey } from './keys';
 
@@ -32,8 +32,9 @@ export async function readLibrary({
 
   // Android drops a database that it cannot open, and iOS forgets a key that it once failed to read.
   for (const id of await files.list(files.libraryUri(DOCUMENTS_FOLDER))) {
-    const hasLostHead = !jsonOfHead.has(headKey(id)) && !keys.includes(disposableKey(id));
-    if (hasLostHead) library.damagedIds.push(id);
+    if (jsonOfHead.has(headKey(id)) || keys.includes(disposableKey(id))) continue;
+    const hasFiles = (await files.list(files.libraryUri(folderOf(id)))).length > 0;
+    if (hasFiles || keys.some((key) => documentIdOf(key) === id)) library.damagedIds.push(id);
   }
   return library;
 }
