@@ -5,7 +5,7 @@ export const STORAGE_FULL_MESSAGE = 'Your phone’s storage is full. Free some s
 
 // SQLite, Linux and Cocoa each have their own words for a full disk, and no error code reaches JavaScript.
 const STORAGE_FULL_WORDS =
-  /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space|enough space|Code=640/i;
+  /SQLITE_FULL|(disk|storage) is full|ENOSPC|no space left|out of space|enough space|Code=640/i;
 
 export function isStorageFull(error: unknown): boolean {
   return STORAGE_FULL_WORDS.test(String(error));

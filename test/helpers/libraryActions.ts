@@ -1,3 +1,5 @@
+import { persistStore } from 'redux-persist';
+
 import type { AppStore } from '../../src/app/core/store';
 import { filesOf } from '../../src/app/documents/documentFiles';
 import { selectCards } from '../../src/app/documents/librarySlice';
@@ -65,7 +67,8 @@ export function namedFiles(documents: Document[]) {
   return documents.flatMap((document) => [...filesOf(document)].map((uri) => `library/${uri}`)).sort();
 }
 
-/** Waits for the clean-up that follows a launch. */
-export function finishWrites(store: AppStore) {
-  return store.dispatch((_dispatch, _getState, { writeQueue }) => writeQueue(() => {}));
+/** Waits for what the app writes in the background: the clean-up after a launch, and the settings and cards. */
+export async function finishWrites(store: AppStore) {
+  await store.dispatch((_dispatch, _getState, { writeQueue }) => writeQueue(() => {}));
+  await persistStore(store).flush();
 }

@@ -54,7 +54,7 @@ export class TestPhone {
 
   /** Starts the app without its screens. Whatever was running is killed, so a second call is a restart. */
   async launch() {
-    return (await openStore(await this.createServices())).store;
+    return openStore(await this.createServices());
   }
 
   /** The services of one launch. */

@@ -1,4 +1,3 @@
-import { openStore } from '../../src/app/core/openStore';
 import { DamagedDataError } from '../../src/app/core/storedRecord';
 import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { selectCard } from '../../src/app/documents/librarySlice';
@@ -12,9 +11,9 @@ import { TestPhone } from '../helpers/testPhone';
 /** Stores a document, cuts off the record whose key matches, and restarts. */
 async function launchWithDamage(keyPattern: RegExp) {
   const phone = new TestPhone();
-  const { store, close } = await openStore(await phone.createServices());
+  const store = await phone.launch();
   const document = await addDocument(store, { photos: await photosOfWidths(40, 50), texts: ['One', 'Two'] });
-  await close();
+  await finishWrites(store);
 
   const [key, json] = [...phone.disk.values].find(([stored]) => keyPattern.test(stored))!;
   phone.disk.values.set(key, json.slice(0, 30));

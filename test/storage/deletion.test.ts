@@ -1,4 +1,3 @@
-import { openStore } from '../../src/app/core/openStore';
 import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { cacheFolderOf, keptPdfFolderOf } from '../../src/app/documents/documentFiles';
 import { DocumentGoneError } from '../../src/app/documents/openDocument';
@@ -14,14 +13,14 @@ import { TestPhone } from '../helpers/testPhone';
 
 async function exportedDocument() {
   const phone = new TestPhone();
-  const { store, close } = await openStore(await phone.createServices());
+  const store = await phone.launch();
   const document = await addDocument(store, { texts: ['Mitosis', 'Meiosis'] });
   const { files } = phone.disk;
   await files.write(files.libraryUri(`${keptPdfFolderOf(document.id)}/Biology.pdf`), new Uint8Array(1));
   await files.write(files.cacheUri(`${cacheFolderOf(document.id)}/Biology pack.pdf`), new Uint8Array(1));
 
   async function allThatIsStored() {
-    await close();
+    await finishWrites(store);
     return JSON.stringify([...phone.disk.values]);
   }
   return { phone, store, document, allThatIsStored };

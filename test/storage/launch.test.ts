@@ -1,19 +1,18 @@
-import { openStore } from '../../src/app/core/openStore';
 import { READ_DEADLINE } from '../../src/app/core/storedRecord';
 import { changeDocument } from '../../src/app/documents/changeDocument';
 import { selectCards } from '../../src/app/documents/librarySlice';
 import { selectSettings, settingsChanged } from '../../src/app/settings/settingsSlice';
-import { importFromFiles, namedFiles, openAll } from '../helpers/libraryActions';
+import { finishWrites, importFromFiles, namedFiles, openAll } from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument, pageText } from '../helpers/testDocuments';
 import { TestPhone } from '../helpers/testPhone';
 
 async function usedPhone() {
   const phone = new TestPhone();
-  const { store, close } = await openStore(await phone.createServices());
+  const store = await phone.launch();
   await addDocument(store, { texts: ['Cells divide.'] });
   store.dispatch(settingsChanged({ defaultLanguage: 'fr' }));
-  await close();
+  await finishWrites(store);
   return phone;
 }
 

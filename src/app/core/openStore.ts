@@ -13,12 +13,10 @@ import type { Services } from './services';
 import type { AppStore } from './store';
 import { READ_DEADLINE } from './storedRecord';
 
-export type OpenedStore = { store: AppStore; close: () => Promise<void> };
-
 /** Launches the app's state. When a read fails or hangs, it rejects without having written anything. */
-export async function openStore(services: Services): Promise<OpenedStore> {
+export async function openStore(services: Services): Promise<AppStore> {
   const reading = Promise.all([restoreStore(services), readLibrary(services)]);
-  const [{ store, allowWrites, stop }, library] = await withDeadline(reading, READ_DEADLINE);
+  const [{ store, allowWrites }, library] = await withDeadline(reading, READ_DEADLINE);
 
   allowWrites();
   store.dispatch(
@@ -29,14 +27,8 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   });
   store.dispatch(discardBackup()).catch(ignoreFailure);
 
-  const stopWatching = services.system.watchConnection((isOnline) => {
-    store.dispatch(connectionChanged(isOnline));
-  });
-  async function close(): Promise<void> {
-    stopWatching();
-    await stop();
-  }
-  return { store, close };
+  services.system.watchConnection((isOnline) => store.dispatch(connectionChanged(isOnline)));
+  return store;
 }
 
 async function restoreStore(services: Services): Promise<PersistedStore> {

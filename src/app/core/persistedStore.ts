@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { createTransform, persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
+import { createTransform, persistReducer, persistStore, type Storage } from 'redux-persist';
 
 import { explain } from '../../lib/errors';
 import type { DocumentCard } from '../documents/cards';
@@ -12,8 +12,6 @@ export type PersistedStore = {
   store: AppStore;
   /** Nothing is written until this is called. */
   allowWrites: () => void;
-  /** Writes what is waiting, and nothing after it. */
-  stop: () => Promise<void>;
 };
 
 const STORAGE_KEY = 'persisted';
@@ -60,20 +58,6 @@ export async function createPersistedStore(services: Services): Promise<Persiste
   };
   const reducer = persistReducer<RootState>({ ...CONFIG, storage }, rootReducer);
   const store: AppStore = createStore(services, reducer as Reducer);
-  const persistor = await rehydrate(store);
-
-  return {
-    store,
-    allowWrites: () => (canWrite = true),
-    async stop() {
-      persistor.pause();
-      await persistor.flush();
-    },
-  };
-}
-
-function rehydrate(store: AppStore): Promise<Persistor> {
-  return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve(persistor));
-  });
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  return { store, allowWrites: () => (canWrite = true) };
 }

@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../device/pickers';
-import { explain, ignoreFailure, STORAGE_FULL_MESSAGE } from '../../lib/errors';
+import { explain, ignoreFailure, isStorageFull } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
 import { addPages, withDocumentFolder, type Destination } from '../documents/addPages';
 import { folderOf } from '../documents/documentFiles';
@@ -67,7 +67,7 @@ function addIfReadable(destination: Destination, photo: PickedFile): AppThunk<Pr
     checkRoom(selectRoom(getState(), destination.id), 1);
     const page = await createImagePage(services, photo.uri, folderOf(destination.id)).catch(
       (error: unknown) => {
-        if (explain(error) === STORAGE_FULL_MESSAGE) throw error;
+        if (isStorageFull(error)) throw error;
         return null;
       },
     );

@@ -10,7 +10,7 @@ type OpeningStore = { store: AppStore | null; hasFailed: boolean; retry: () => v
  * Android can mount the app anew while its JavaScript, with any running job, lives on. That must not open a
  * second store: two of them would write over each other.
  */
-const openings = new WeakMap<Services, ReturnType<typeof openStore>>();
+const openings = new WeakMap<Services, Promise<AppStore>>();
 
 export function useOpenedStore(): OpeningStore {
   const services = useServices();
@@ -21,13 +21,10 @@ export function useOpenedStore(): OpeningStore {
     if (hasFailed) return;
     const opening = openings.get(services) ?? openStore(services);
     openings.set(services, opening);
-    opening.then(
-      (opened) => setStore(opened.store),
-      () => {
-        openings.delete(services);
-        setHasFailed(true);
-      },
-    );
+    opening.then(setStore, () => {
+      openings.delete(services);
+      setHasFailed(true);
+    });
   }, [services, hasFailed]);
 
   return { store, hasFailed, retry: () => setHasFailed(false) };
