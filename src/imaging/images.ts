@@ -2,7 +2,7 @@ import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../device/drawing';
 import { ExplainedError } from '../lib/errors';
-import type { Size } from '../lib/geometry';
+import { shrinkToPixels, type Size } from '../lib/geometry';
 import { withTemporaries } from './disposal';
 import { AlphaType, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
@@ -46,6 +46,12 @@ export function drawPixels(skia: SkiaApi, { width, height }: Size, draw: Draw): 
       data: allocated(canvas.readPixels(0, 0, { width, height, ...RGBA })) as Uint8Array,
     };
   });
+}
+
+/** A copy that is small enough to walk through in JavaScript. */
+export function pixelsOf(skia: SkiaApi, image: SkImage, maxPixels: number): Pixels {
+  const size = shrinkToPixels(sizeOfImage(image), maxPixels);
+  return drawPixels(skia, size, (canvas) => fillWithImage(skia, canvas, image, size));
 }
 
 export function imageFromPixels(skia: SkiaApi, { width, height, data }: Pixels): SkImage {

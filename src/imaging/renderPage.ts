@@ -43,7 +43,7 @@ export async function renderPage(tools: ImagingTools, page: PageToRender): Promi
       drawFiltered(skia, canvas, { photo, lighting, size }, edits);
       drawOverlays(skia, canvas, { ...assets, size }, edits.overlays);
     };
-    const image = temporary(drawImage(skia, size, draw));
+    const image = isPlainPhoto(edits) ? photo : temporary(drawImage(skia, size, draw));
     const thumbnail = temporary(resizeImage(skia, image, shrinkToPixels(size, THUMBNAIL_PIXELS)));
     const budget = Math.max(size.width * size.height * JPEG_BYTES_PER_PIXEL, MIN_JPEG_BUDGET);
     return {
@@ -52,6 +52,10 @@ export async function renderPage(tools: ImagingTools, page: PageToRender): Promi
       size,
     };
   });
+}
+
+function isPlainPhoto({ filter, brightness, overlays }: PageEdits): boolean {
+  return filter === 'original' && brightness === 0 && overlays.length === 0;
 }
 
 /** The decoded source is the largest image of all, so it goes before the others are made. */

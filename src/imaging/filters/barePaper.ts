@@ -1,34 +1,30 @@
 import type { Pixels } from '../images';
+import { isBanner, isBlackboard, type Views } from './lightOnDark';
 import { findSmoothAreas, type Area } from './smoothAreas';
 
 /** A shadow leaves at least this share of the light. */
 const DEEPEST_SHADOW = 0.22;
 /** A shadow dims red, green and blue alike, to within this factor. Coloured print does not. */
 const MAX_SHADOW_TINT = 1.6;
-/** Writing is this many times as light as what it is written on, judged by its green. */
-const DARK_MARK = 0.9;
-const LIGHT_MARK = 1.3;
-const GREEN = 1;
-/** The thickest stroke that counts as a mark. */
-const MARK_ROWS = 4;
-/** Fewer pixels than this are glints. */
-const MIN_LIGHT_MARKS = 50;
 
 /**
- * The sheet as it would look with nothing on it, from the photo and its `background`, in which the writing is
- * already wiped out. What remains there is shadows, which are kept, and highlighter, coloured boxes and
- * pictures, which are painted over with the paper around them.
+ * The sheet as it would look with nothing on it. The background still has shadows, which are kept, and
+ * highlighter, coloured boxes and pictures, which are painted over with the paper around them.
  */
-export function barePaper(background: Pixels, photo: Pixels): Pixels {
-  const areas = findSmoothAreas(background);
-  const [sheet] = areas.sort((one, other) => paperScore(other) - paperScore(one));
-  if (!sheet || isLightOnDark(sheet, background, photo)) {
+export function barePaper(views: Views): Pixels {
+  const { background } = views;
+  const [sheet, ...others] = findSmoothAreas(background).sort(
+    (one, other) => paperScore(other) - paperScore(one),
+  );
+  if (!sheet || isBlackboard(sheet, views)) {
     return { ...background, data: new Uint8Array(background.data.length).fill(255) };
   }
 
   const isPaper = new Uint8Array(background.width * background.height);
-  for (const area of areas) {
-    if (area === sheet || isMoreOfSheet(area, sheet)) area.pixels.forEach((pixel) => (isPaper[pixel] = 1));
+  const markAsPaper = ({ pixels }: Area): void => pixels.forEach((pixel) => (isPaper[pixel] = 1));
+  markAsPaper(sheet);
+  for (const area of others) {
+    if (isMoreOfSheet(area, sheet) && !isBanner(area, isPaper, views)) markAsPaper(area);
   }
   return paintOver(background, isPaper);
 }
@@ -44,21 +40,6 @@ function isMoreOfSheet(area: Area, sheet: Area): boolean {
   const least = Math.min(...shares);
   const isNeutral = Math.max(...shares) <= least * MAX_SHADOW_TINT;
   return isNeutral && least >= (area.reachesMargin ? DEEPEST_SHADOW : 1);
-}
-
-/** A blackboard or a dark slide has light marks and hardly any dark ones. Whitening it would wipe them out. */
-function isLightOnDark(sheet: Area, background: Pixels, { width, data }: Pixels): boolean {
-  const darkMarks = sheet.pixels.filter(
-    (pixel) => data[pixel * 4 + GREEN] < DARK_MARK * background.data[pixel * 4 + GREEN],
-  ).length;
-
-  const reach = MARK_ROWS * width * 4;
-  let lightMarks = 0;
-  for (let at = reach + GREEN; at < data.length - reach; at += 4) {
-    if (data[at] > LIGHT_MARK * Math.max(sheet.color[GREEN], data[at - reach], data[at + reach]))
-      lightMarks++;
-  }
-  return lightMarks > MIN_LIGHT_MARKS + 2 * darkMarks;
 }
 
 /** Gives every other pixel the colour of the nearest paper in four directions, the nearer the more. */

@@ -70,6 +70,24 @@ describe.each(['highContrast', 'blackAndWhite'] as const)('%s', (filter) => {
     expect(isDark(page.colorAt({ x: 0.5, y: 0.2 }))).toBe(true);
   });
 
+  test('white letters on a grey band that runs off the page stay light on dark', async () => {
+    const banner =
+      '<rect width="80" height="28" fill="#707070"/><path d="M12 14H68" stroke="white" stroke-width="6" stroke-dasharray="4 2"/>';
+
+    const page = await renderShapes(banner, { filter });
+
+    expect(isWhite(page.colorAt({ x: 0.175, y: 0.175 }))).toBe(true);
+    expect(isDark(page.colorAt({ x: 0.5, y: 0.05 }))).toBe(true);
+  });
+
+  test('the shadow of spread fingers is not taken for such a band', async () => {
+    const hand = '<path d="M44 16H5V36H44M5 36V56H44" fill="none" stroke="#707070" stroke-width="10"/>';
+
+    const page = await renderShapes(hand, { filter });
+
+    expect(isWhite(page.colorAt({ x: 0.3, y: 0.45 }))).toBe(true);
+  });
+
   test('a blank page stays blank up to its edges', async () => {
     const page = await renderPhoto(await plainPhoto({ color: '#c8c0b0' }), { filter });
 

@@ -1,31 +1,31 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../device/drawing';
-import { shrinkToPixels, type Point } from '../../lib/geometry';
+import type { Point, Size } from '../../lib/geometry';
 import { withTemporaries } from '../disposal';
 import {
   drawImage,
-  drawPixels,
-  fillWithImage,
   fillWithShader,
   imageFromPixels,
   imageShader,
+  pixelsOf,
   resizeImage,
   sizeOfImage,
-  type Pixels,
 } from '../images';
 import { shortSideOf, withShortSide } from '../pageSize';
 import { BlendMode, TileMode } from '../skiaEnums';
 import { barePaper } from './barePaper';
-import { programShader } from './programShader';
-import { INK_THRESHOLD } from './shaders';
+import { groundShader } from './ground';
 
-/** How the light fell on a page, as two small images to stretch over it. */
+/**
+ * How the light fell on a page, as two small images to divide it by. Both are negatives, since the blend mode
+ * that divides, colour dodge, inverts its divisor.
+ */
 export type Lighting = {
   /** The colour that the sheet would have had with nothing on it. */
   paper: SkImage;
-  /** The grey below which a spot is ink. */
-  inkThreshold: SkImage;
+  /** What a spot must be darker than to be ink. */
+  ground: SkImage;
   dispose(): void;
 };
 
@@ -47,12 +47,26 @@ export function measureLighting(skia: SkiaApi, photo: SkImage): Lighting {
     const background = temporary(soften(skia, wiped));
     const darkest = temporary(soften(skia, temporary(spread(skia, small, BlendMode.Darken, INK_RADIUS))));
 
-    const paper = imageFromPixels(skia, barePaper(coarsePixels(skia, background), coarsePixels(skia, small)));
-    const threshold = temporary(
-      programShader(skia, INK_THRESHOLD, { images: [background, paper, darkest], size }),
+    const views = {
+      photo: pixelsOf(skia, small, PAPER_PIXELS),
+      background: pixelsOf(skia, background, PAPER_PIXELS),
+    };
+    const sheet = temporary(imageFromPixels(skia, barePaper(views)));
+
+    const paper = negativeOf(skia, temporary(imageShader(skia, sheet, size)), size);
+    const ground = negativeOf(
+      skia,
+      temporary(groundShader(skia, { background, paper: sheet, darkest })),
+      size,
     );
-    const inkThreshold = drawImage(skia, size, (canvas) => fillWithShader(skia, canvas, threshold, size));
-    return { paper, inkThreshold, dispose: () => [paper, inkThreshold].forEach((image) => image.dispose()) };
+    return { paper, ground, dispose: () => [paper, ground].forEach((image) => image.dispose()) };
+  });
+}
+
+function negativeOf(skia: SkiaApi, shader: SkShader, size: Size): SkImage {
+  return drawImage(skia, size, (canvas) => {
+    fillWithShader(skia, canvas, shader, size);
+    canvas.drawColor(skia.Color('white'), BlendMode.Difference);
   });
 }
 
@@ -84,9 +98,4 @@ function soften(skia: SkiaApi, image: SkImage): SkImage {
     paint.setImageFilter(temporary(skia.ImageFilter.MakeBlur(1, 1, TileMode.Decal)));
     return drawImage(skia, sizeOfImage(image), (canvas) => canvas.drawPaint(paint));
   });
-}
-
-function coarsePixels(skia: SkiaApi, image: SkImage): Pixels {
-  const size = shrinkToPixels(sizeOfImage(image), PAPER_PIXELS);
-  return drawPixels(skia, size, (canvas) => fillWithImage(skia, canvas, image, size));
 }
