@@ -205,6 +205,7 @@ test.each([
 ])('a PDF page opens in the editor by way of %s', async (_way, buttons) => {
   const phone = new TestPhone();
   phone.overrides.viewShot = { capture: phone.camera.takePhoto };
+  phone.camera.scenes = [await drawnPhoto(60, 80, '<rect x="10" y="10" width="40" height="4"/>')];
   phone.pickers.photos = [await plainPhoto()];
   await importFromFiles(phone, await phone.launch(), {
     name: 'Form.pdf',

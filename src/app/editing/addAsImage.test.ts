@@ -1,5 +1,6 @@
 import { importFromFiles } from '../../../test/helpers/libraryActions';
 import { buildPdf, pageTextsOf } from '../../../test/helpers/pdfs';
+import { drawnPhoto } from '../../../test/helpers/pictures';
 import { pageText } from '../../../test/helpers/testDocuments';
 import { TestPhone } from '../../../test/helpers/testPhone';
 import { changeDocument } from '../documents/changeDocument';
@@ -7,13 +8,16 @@ import { openDocument } from '../documents/openDocument';
 import type { PdfPage } from '../documents/records';
 import { addAsImage, cutOutPdfPage } from './addAsImage';
 
+const ONE_SMALL_WORD = '<rect x="30" y="30" width="8" height="1"/>';
+
 async function launchWithPdf(bytes: Uint8Array) {
   const phone = new TestPhone();
   const store = await phone.launch();
   const id = (await importFromFiles(phone, store, { name: 'Form.pdf', bytes }))!;
   const [first] = (await store.dispatch(openDocument(id))).pages as PdfPage[];
 
-  async function addFirstAsImage({ shouldKeepBoth = false } = {}) {
+  async function addFirstAsImage({ shouldKeepBoth = false, shapes = ONE_SMALL_WORD } = {}) {
+    phone.camera.scenes = [await drawnPhoto(210, 297, shapes)];
     const uri = await phone.camera.takePhoto();
     await store.dispatch(addAsImage(id, { pdfPageId: first.id, uri, isScreenshot: true, shouldKeepBoth }));
     return store.dispatch(openDocument(id));
@@ -30,6 +34,22 @@ test.each([
   const { pages } = await addFirstAsImage({ shouldKeepBoth });
 
   expect(pages.map(({ kind }) => kind)).toEqual(kinds);
+});
+
+test('a blank screenshot does not take the page’s place', async () => {
+  const { store, id, first, addFirstAsImage } = await launchWithPdf(await buildPdf(['One']));
+
+  await expect(addFirstAsImage({ shapes: '' })).rejects.toThrow('came out blank');
+
+  expect((await store.dispatch(openDocument(id))).pages).toEqual([first]);
+});
+
+test('a page that really is blank can be added beside itself', async () => {
+  const { addFirstAsImage } = await launchWithPdf(await buildPdf(['']));
+
+  const { pages } = await addFirstAsImage({ shapes: '', shouldKeepBoth: true });
+
+  expect(pages).toHaveLength(2);
 });
 
 test('the imported file is kept whole when its only page is replaced', async () => {

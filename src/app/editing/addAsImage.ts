@@ -1,5 +1,6 @@
 import type { FileUri } from '../../device/files';
 import { pageGeometrySchema } from '../../imaging/edits';
+import { isBlank } from '../../imaging/isBlank';
 import { ExplainedError, ignoreFailure } from '../../lib/errors';
 import { openForCutting } from '../../pdf/cutPage';
 import type { Services } from '../core/services';
@@ -36,6 +37,7 @@ export async function cutOutPdfPage(
 export function addAsImage(documentId: string, picture: PictureOfPage): AppThunk<Promise<ImagePage>> {
   return async (dispatch, _getState, services) => {
     try {
+      if (picture.isScreenshot && !picture.shouldKeepBoth) await refuseIfBlank(services, picture.uri);
       await dispatch(openDocument(documentId));
       const page = await createImagePage(services, picture.uri, folderOf(documentId), {
         shouldFindPage: !picture.isScreenshot,
@@ -50,6 +52,15 @@ export function addAsImage(documentId: string, picture: PictureOfPage): AppThunk
       await services.files.remove(picture.uri).catch(ignoreFailure);
     }
   };
+}
+
+/** A phone can report a screenshot as taken when it has drawn nothing. */
+async function refuseIfBlank({ files, skia }: Services, screenshotUri: FileUri): Promise<void> {
+  if (isBlank(skia, await files.read(screenshotUri))) {
+    throw new ExplainedError(
+      'The screenshot came out blank. Use Camera or Gallery, or tick Keep both pages.',
+    );
+  }
 }
 
 function insert({ pages, texts }: Document, page: ImagePage, picture: PictureOfPage): void {
