@@ -11,20 +11,24 @@ import { SIGNATURES_FOLDER, SIGNATURES_KEY, signatureUriOf } from './storedSigna
 /** Runs at launch, and only reads. */
 export function loadSignatures(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    dispatch(signaturesLoaded(await readSignatures(services)));
+    dispatch(signaturesLoaded((await readList(services)) ?? (await listFromFiles(services))));
   };
 }
 
-async function readSignatures(services: Services): Promise<Signature[]> {
-  const { files, storage } = services;
+/** Null when the record is damaged or missing. Android drops its whole database after one failed open. */
+async function readList({ storage }: Services): Promise<Signature[] | null> {
   try {
-    return (await readRecord(storage, SIGNATURES_KEY, z.array(signatureSchema))) ?? [];
+    return await readRecord(storage, SIGNATURES_KEY, z.array(signatureSchema));
   } catch (error) {
-    if (!(error instanceof DamagedDataError)) throw error;
-    const names = await files.list(files.libraryUri(SIGNATURES_FOLDER));
-    const found = await Promise.all(names.map((name) => signatureOfFile(services, name).catch(() => [])));
-    return found.flat();
+    if (error instanceof DamagedDataError) return null;
+    throw error;
   }
+}
+
+async function listFromFiles(services: Services): Promise<Signature[]> {
+  const names = await services.files.list(services.files.libraryUri(SIGNATURES_FOLDER));
+  const found = await Promise.all(names.map((name) => signatureOfFile(services, name).catch(() => null)));
+  return found.filter((signature) => signature !== null);
 }
 
 async function signatureOfFile({ files, skia, system }: Services, name: string): Promise<Signature> {

@@ -78,6 +78,15 @@ test('a damaged list of signatures is rebuilt from their images', async () => {
   expect(selectSignatures((await phone.launch()).getState())).toMatchObject([signature]);
 });
 
+test('a lost list of signatures is rebuilt from their images', async () => {
+  const { phone, store } = await launch();
+  const { id } = await store.dispatch(saveSignature(SLASH));
+
+  phone.disk.values.delete(SIGNATURES_KEY);
+
+  expect(selectSignatures((await phone.launch()).getState())).toMatchObject([{ id }]);
+});
+
 test('a signature that cannot be stored leaves no file', async () => {
   const { phone, store } = await launch();
   phone.disk.fillAfter(1);
