@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 
 import type { PdfPage } from '../../app/documents/records';
+import PageCamera from '../../components/camera/PageCamera';
 import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
 import ProgressDialog from '../../components/common/ProgressDialog';
@@ -12,7 +13,6 @@ import Text from '../../components/common/Text';
 import TickRow from '../../components/common/TickRow';
 import DocumentGate from '../../components/documents/DocumentGate';
 import type { RouteProps } from '../../navigation/routes';
-import PageCamera from './components/PageCamera';
 import PdfSheet from './components/PdfSheet';
 import { useAddAsImage } from './hooks/useAddAsImage';
 import { useScreenshot } from './hooks/useScreenshot';

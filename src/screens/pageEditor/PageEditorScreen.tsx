@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Document, ImagePage } from '../../app/documents/records';
@@ -12,10 +12,7 @@ import { useMaterials } from './hooks/useMaterials';
 
 type PageEditorProps = { document: Document; page: ImagePage };
 
-export default function PageEditorScreen({ navigation, route }: RouteProps<'PageEditor'>): ReactElement {
-  // iOS would take a handle that is dragged to the right for a swipe back.
-  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-
+export default function PageEditorScreen({ route }: RouteProps<'PageEditor'>): ReactElement {
   return (
     <DocumentGate documentId={route.params.documentId}>
       {(document) => {

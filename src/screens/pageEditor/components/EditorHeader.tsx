@@ -47,6 +47,7 @@ export default function EditorHeader({ title, editor, onSave }: EditorHeaderProp
   );
 }
 
+/** The same on both sides, which centres the title. */
 const SIDE_WIDTH = 124;
 
 const styles = StyleSheet.create({
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
   side: { minWidth: SIDE_WIDTH, flexDirection: 'row', gap: spacing.sm },
   cancel: { minHeight: sizes.target, justifyContent: 'center', paddingHorizontal: spacing.sm },
   title: { flex: 1 },
-  save: { flexGrow: 1 },
+  save: { minWidth: SIDE_WIDTH - sizes.target - spacing.sm },
 });

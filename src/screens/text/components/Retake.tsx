@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../../app/core/hooks';
 import { useServices } from '../../../app/core/services';
 import { pickPhotos } from '../../../app/imports/pickPhotos';
 import { retakePage } from '../../../app/text/retakePage';
+import PageCamera from '../../../components/camera/PageCamera';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import { useAction } from '../../../components/common/hooks/useAction';
@@ -15,7 +16,6 @@ import Sheet from '../../../components/common/Sheet';
 import Text from '../../../components/common/Text';
 import type { FileUri } from '../../../device/files';
 import { ignoreFailure } from '../../../lib/errors';
-import PageCamera from '../../addAsImage/components/PageCamera';
 
 type RetakeProps = { documentId: string; pageId: string; onClose: () => void };
 

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import ShutterButton from '../../../components/camera/ShutterButton';
-import Sheet from '../../../components/common/Sheet';
-import type { Shutter } from '../../../device/camera';
-import type { FileUri } from '../../../device/files';
-import { colors, radii, spacing } from '../../../styles/theme';
-import CameraPane from '../../../components/camera/CameraPane';
+import type { Shutter } from '../../device/camera';
+import type { FileUri } from '../../device/files';
+import { colors, radii, spacing } from '../../styles/theme';
+import Sheet from '../common/Sheet';
+import CameraPane from './CameraPane';
+import ShutterButton from './ShutterButton';
 
 type PageCameraProps = {
   onShoot: (take: () => Promise<FileUri | undefined>) => void;
