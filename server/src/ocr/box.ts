@@ -72,9 +72,9 @@ export function mirror<Item extends Box>(box: Item): Item {
   return { ...box, left: -box.right, right: -box.left };
 }
 
-/** Swaps top and bottom, about the origin. */
-export function flip<Item extends Box>(box: Item): Item {
-  return { ...box, top: -box.bottom, bottom: -box.top };
+/** About the origin. */
+export function halfTurn<Item extends Box>(box: Item): Item {
+  return { ...mirror(box), top: -box.bottom, bottom: -box.top };
 }
 
 /** 1 for boxes with the same top and bottom, and less as they differ. */

@@ -56,7 +56,7 @@ function toRun(survey: Survey, sheet: Sheet, { onSheet, blobs, layer, ...phrase 
   };
 }
 
-function promise({ letters, darkness, shade }: Run): number {
+function lineLikeness({ letters, darkness, shade }: Run): number {
   return letters * (darkness * (1 - 2 * shade)) ** 2;
 }
 
@@ -79,5 +79,5 @@ export function findWriting(survey: Survey, direction: Direction): Writing {
     )
     .filter((run) => Math.max(widthOf(run) / 3, heightOf(run)) > speckSize)
     .map((run) => toRun(survey, sheet, run));
-  return { runs: runs.sort((a, b) => promise(b) - promise(a)), gutters };
+  return { runs: runs.sort((a, b) => lineLikeness(b) - lineLikeness(a)), gutters };
 }

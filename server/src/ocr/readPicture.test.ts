@@ -8,7 +8,6 @@ const PROSE = [
   'Water rises from the warm sea and forms the clouds.',
   'The wind carries them over the hills and the plains.',
   'There the air grows cold and the rain begins to fall.',
-  'Streams gather it and lead it back down to the coast.',
 ];
 const LEFT_COLUMN = [
   'Water rises from the sea',
@@ -50,7 +49,7 @@ describe('languages', () => {
   });
 
   test('an Arabic line on an English page is read as Arabic', async () => {
-    const image = await printPage([...linesAt(80, 100, PROSE), { text: SENTENCES.ar[0], x: 680, y: 270 }]);
+    const image = await printPage([...linesAt(80, 100, PROSE), { text: SENTENCES.ar[0], x: 680, y: 230 }]);
 
     expect(await textOf(image)).toContain(SENTENCES.ar[0]);
   });
@@ -126,7 +125,7 @@ describe('layout', () => {
   });
 
   test('paragraphs are parted by an empty line', async () => {
-    const image = await printPage([...linesAt(80, 80, PROSE), ...linesAt(80, 270, SENTENCES.en)]);
+    const image = await printPage([...linesAt(80, 80, PROSE), ...linesAt(80, 230, SENTENCES.en)]);
 
     expect(await textOf(image)).toBe(`${PROSE.join('\n')}\n\n${SENTENCES.en.join('\n')}`);
   });
@@ -139,6 +138,19 @@ describe('layout', () => {
     const image = await redraw(await printPage(COLUMNS), (x, y, at) => at(x + 0.18 * (y - 230), y));
 
     expect(await textOf(image)).toBe([...LEFT_COLUMN, ...RIGHT_COLUMN].join('\n'));
+  });
+
+  test('Arabic columns are read from the right', async () => {
+    const [first, second] = SENTENCES.ar.map((line) => Array(4).fill(line));
+    const image = await printPage([...linesAt(780, 150, first), ...linesAt(370, 150, second)]);
+
+    expect(await textOf(image)).toBe([...first, ...second].join('\n'));
+  });
+
+  test('lines that are set so tightly that they touch are all read', async () => {
+    const image = await printPage(PROSE.map((text, index) => ({ text, x: 80, y: 150 + 23 * index })));
+
+    expect(await textOf(image)).toBe(PROSE.join('\n'));
   });
 
   test('a table is read row by row', async () => {
@@ -206,7 +218,7 @@ describe('what cannot be read', () => {
     const isInSecondLine = (y: number) => y > 188 && y < 226;
     const image = await redraw(await printProse(), (x, y, at) => at(x, isInSecondLine(y) ? 414 - y : y));
 
-    expect(await textOf(image)).toBe([PROSE[0], UNREADABLE_MARK, PROSE[2], PROSE[3]].join('\n'));
+    expect(await textOf(image)).toBe([PROSE[0], UNREADABLE_MARK, PROSE[2]].join('\n'));
   });
 
   test('a page that is out of focus has low confidence', async () => {

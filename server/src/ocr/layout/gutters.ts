@@ -66,8 +66,10 @@ function partsTwoColumns(margin: Box, runs: Box[], lineHeight: number): boolean 
 
 function findGuttersLeftOfColumns(phrases: Box[]): Box[] {
   const lineHeight = typicalHeight(phrases);
-  const margins = findLeftMargins(phrases, lineHeight);
-  const runs = groupIntoRows(phrases, WIDEST_SPACE, margins).map(enclose);
+  // A speck in a gutter must not close it.
+  const words = phrases.filter((phrase) => widthOf(phrase) > lineHeight / 3);
+  const margins = findLeftMargins(words, lineHeight);
+  const runs = groupIntoRows(words, WIDEST_SPACE, margins).map(enclose);
   return margins.filter((margin) => partsTwoColumns(margin, runs, lineHeight));
 }
 

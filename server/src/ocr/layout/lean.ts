@@ -1,56 +1,59 @@
-import { centreX, centreY, enclose, heightOf, widthOf, type Box } from '../box';
-import { best, steps, weightedMedian } from '../numbers';
+import { centreX, centreY, enclose, typicalHeight, widthOf, type Box, type Point } from '../box';
+import { Histogram } from '../histogram';
+import { best, steps } from '../numbers';
 
-/** How far the page's left and right sides move across for each pixel down. In perspective they differ. */
+/** How far verticals move across for each step down: in the middle of the page, and how much more one width to the right. */
 interface Lean {
-  left: number;
-  right: number;
+  middle: number;
+  spread: number;
 }
 
-const LEANS = steps(-0.21, 0.21, 0.007);
-/** From upright outwards, so that upright wins a tie. */
-const CANDIDATES = LEANS.flatMap((left) => LEANS.map((right) => ({ left, right }))).sort(
-  (a, b) => Math.hypot(a.left, a.right) - Math.hypot(b.left, b.right),
-);
-const FEWEST_BOXES = 8;
+/** One end of a phrase, in page widths from the middle of the page. */
+interface End extends Point {
+  weight: number;
+}
 
-/** Slides each box sideways until the page's margins and gutters are vertical. */
+/** From upright outwards, so that upright wins a tie. */
+const LEANS: Lean[] = steps(-0.21, 0.21, 0.007)
+  .flatMap((middle) => steps(-0.3, 0.3, 0.01).map((spread) => ({ middle, spread })))
+  .sort((a, b) => Math.hypot(a.middle, a.spread) - Math.hypot(b.middle, b.spread));
+const FEWEST_BOXES = 8;
+/** In line heights. A shorter phrase says less about where the margins are. */
+const FULL_WEIGHT_LENGTH = 6;
+
+function uprightX({ x, y }: Point, { middle, spread }: Lean): number {
+  return (x - middle * y) / Math.max(0.5, 1 + spread * y);
+}
+
+/** How well the ends stand one under the other, once `lean` is removed. */
+function alignment(ends: End[], lean: Lean, histogram: Histogram): number {
+  histogram.clear();
+  for (const end of ends) histogram.add(uprightX(end, lean), end.weight);
+  return histogram.sharpness();
+}
+
+/** Slides each box sideways until the page's margins and gutters are vertical, which in perspective they are not. */
 export function removeLean<Item extends Box>(boxes: Item[]): Item[] {
   if (boxes.length < FEWEST_BOXES) return boxes;
 
   const page = enclose(boxes);
-  const [width, middleX, middleY] = [widthOf(page), centreX(page), centreY(page)];
-  const lineHeight = weightedMedian(boxes.map((box) => [heightOf(box), widthOf(box)]));
-  const straighten = (x: number, y: number, { left, right }: Lean): number =>
-    (x - middleX - ((left + right) / 2) * (y - middleY)) /
-    Math.max(0.5, 1 + ((right - left) / width) * (y - middleY));
+  const lineHeight = typicalHeight(boxes);
+  const endOf = (box: Box, side: 'left' | 'right'): End => ({
+    x: (box[side] - centreX(page)) / widthOf(page),
+    y: (centreY(box) - centreY(page)) / widthOf(page),
+    weight: Math.min(widthOf(box), FULL_WEIGHT_LENGTH * lineHeight),
+  });
+  const lefts = boxes.map((box) => endOf(box, 'left'));
+  const rights = boxes.map((box) => endOf(box, 'right'));
 
-  const edges = boxes.map((box) => ({
-    left: box.left,
-    right: box.right,
-    y: centreY(box),
-    weight: Math.min(widthOf(box), 6 * lineHeight),
-  }));
-  const binWidth = lineHeight / 2;
-  const bins = new Float64Array(Math.ceil((2 * width) / binWidth));
-  const alignment = (side: 'left' | 'right', lean: Lean): number => {
-    bins.fill(0);
-    for (const edge of edges) {
-      const position = (straighten(edge[side], edge.y, lean) + width) / binWidth;
-      const bin = Math.floor(position);
-      if (bin < 0 || bin + 1 >= bins.length) continue;
-      bins[bin] += edge.weight * (bin + 1 - position);
-      bins[bin + 1] += edge.weight * (position - bin);
-    }
-    let cubes = 0;
-    for (let bin = 0; bin < bins.length; bin++) cubes += bins[bin] * bins[bin] * bins[bin];
-    return cubes;
-  };
-
-  const lean = best(CANDIDATES, (candidate) => alignment('left', candidate) + alignment('right', candidate));
-  return boxes.map((box) => ({
+  const histogram = new Histogram(Math.ceil((4 * widthOf(page)) / lineHeight));
+  const lean = best(
+    LEANS,
+    (candidate) => alignment(lefts, candidate, histogram) + alignment(rights, candidate, histogram),
+  );
+  return boxes.map((box, index) => ({
     ...box,
-    left: straighten(box.left, centreY(box), lean),
-    right: straighten(box.right, centreY(box), lean),
+    left: uprightX(lefts[index], lean) * widthOf(page),
+    right: uprightX(rights[index], lean) * widthOf(page),
   }));
 }

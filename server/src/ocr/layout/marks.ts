@@ -15,10 +15,8 @@ function isMarkOf(mark: Inked, host: Inked): boolean {
 
   const isInside = overlapX(mark, host) > 0.7 * widthOf(mark) && overlapY(mark, host) > 0.6 * heightOf(mark);
   const isSmall = heightOf(mark) < 0.5 * height && widthOf(mark) < 2 * height;
-  // A short word may have no tall letter, and then its accents stand clear of its box.
-  const reach = host.blobs.length < 12 ? 0.8 : 0.6;
   const isNear =
-    overlapX(mark, host) > -0.6 * height && Math.abs(centreY(mark) - centreY(host)) < reach * height;
+    overlapX(mark, host) > -0.6 * height && Math.abs(centreY(mark) - centreY(host)) < 0.72 * height;
   return isInside || (isSmall && isNear);
 }
 

@@ -1,12 +1,12 @@
-import { contains, enclose, grow, heightOf, widthOf } from '../box';
+import { enclose, grow, heightOf, widthOf } from '../box';
 import { clamp, quantile, weightedMedian } from '../numbers';
-import { findBlobs, type Blob } from '../picture/blobs';
+import type { Blob } from '../picture/blobs';
 import { shadeOfFrame } from '../picture/ground';
-import { hasWords, LARGEST_LETTER, type Print } from '../picture/print';
-import { eraseRules } from '../picture/rules';
+import { hasWords } from '../picture/print';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
 import type { InkLayer, Survey } from '../picture/survey';
 import { chainLetters } from './chains';
+import { findLetters } from './letters';
 import { groupWithMarks, type Inked } from './marks';
 
 /** Words that follow each other on one line of the flat page, with no wide gap between them. */
@@ -18,12 +18,11 @@ export interface Phrase extends Inked {
 
 type Tone = 'main' | 'reversed';
 
-/** In letters. The bar that joins a Devanagari word is shorter. */
-const SHORTEST_RULE = 12;
-// Against the darkness of the page's print. Writing that shows through from the back is fainter.
-const FAINTEST_BLOB = 0.3;
+/** Against the darkness of the page's print. Writing that shows through from the back is fainter. */
 const FAINTEST_PHRASE = 0.36;
 const DEEPEST_SHADE = 0.2;
+/** More than a newspaper page has words. The dots of a printed photo would otherwise take minutes. */
+const MOST_CHAINS = 2500;
 /** Where to look for bare ground around a chain, in its heights, and how much of it must be bare. */
 const SURROUNDINGS = {
   // Tightly set lines leave bare paper only at their very edge.
@@ -36,30 +35,12 @@ export function darknessOf(blobs: Blob[]): number {
   return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
 }
 
-/** A frame, a rule, a shadow or a picture, as opposed to a letter of a title. */
-function isFurniture(blob: Blob, blobs: Blob[], print: Print): boolean {
-  const height = heightOf(blob);
-  if (height < 4 * print.size) return false;
-  const isHollow = blob.area < 0.18 * widthOf(blob) * height;
-  const isRule = height > 12 * widthOf(blob);
-  const isAroundWriting =
-    blobs.filter((other) => contains(blob, other) && heightOf(other) > print.size / 2).length > 8;
-  return isHollow || isRule || isAroundWriting || height > LARGEST_LETTER;
-}
-
 /** A letter that touches the next line would make the chain two lines high, so it adds only its width. */
 function encloseChain(blobs: Blob[]): Inked {
   const usualHeight = quantile(blobs.map(heightOf), 0.8);
   const { top, bottom } = enclose(blobs.filter((blob) => heightOf(blob) <= 1.8 * usualHeight));
   const { left, right } = enclose(blobs);
   return { left, top, right, bottom, blobs };
-}
-
-function findFlatBlobs({ ink }: InkLayer, sheet: Sheet, print: Print): Blob[] {
-  const flatInk = flatten(ink, sheet);
-  eraseRules(flatInk, SHORTEST_RULE * print.size);
-  const blobs = findBlobs(flatInk).filter((blob) => blob.darkness > FAINTEST_BLOB * print.darkness);
-  return blobs.filter((blob) => !isFurniture(blob, blobs, print));
 }
 
 function shadeAround(chain: Inked, survey: Survey, tone: Tone, sheet: Sheet): number {
@@ -74,12 +55,14 @@ function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const layer = survey[tone];
   const { print } = survey.main;
   const isLetter = (blob: Blob): boolean => heightOf(blob) >= clamp(print.size / 2, 4, 8);
-  const blobs = findFlatBlobs(layer, sheet, print);
+  const blobs = findLetters(flatten(layer.ink, sheet), print);
   const specks = blobs.filter((blob) => !isLetter(blob)).map((blob) => encloseChain([blob]));
   const chains = chainLetters(blobs.filter(isLetter))
     .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness)
     .map(encloseChain)
-    .filter((chain) => shadeAround(chain, survey, tone, sheet) < DEEPEST_SHADE);
+    .filter((chain) => shadeAround(chain, survey, tone, sheet) < DEEPEST_SHADE)
+    .sort((a, b) => widthOf(b) - widthOf(a))
+    .slice(0, MOST_CHAINS);
 
   return groupWithMarks(chains, specks).map((group) => ({
     ...enclose(group),

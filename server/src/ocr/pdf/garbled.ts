@@ -4,7 +4,7 @@ import { grow, intersect } from '../box';
 import type { TextLine } from '../layout/paragraphs';
 import { best } from '../numbers';
 import { readPicture } from '../readPicture';
-import { renderPage, type PdfPage } from './pdfPage';
+import { renderPage, WHOLE_PAGE, type PdfPage } from './pdfPage';
 
 /** What a font without a sound map to Unicode leaves in a word. */
 const DAMAGE = [

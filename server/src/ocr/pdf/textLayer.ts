@@ -6,6 +6,7 @@ import { median } from '../numbers';
 import { guessLanguage } from '../recognition/languages';
 import { nearestTurn, toReplyBox, type Turn } from '../turn';
 import { readOutputs, toFractions, WHOLE_PAGE, type PdfPage } from './pdfPage';
+import { joinHyphenatedWords, spell, UNKNOWN_CHARACTER, type Glyph } from './spelling';
 
 export interface TextLayer {
   /** In the file's own order, with boxes in fractions of the page as it is shown. */
@@ -13,25 +14,16 @@ export interface TextLayer {
   turn: Turn;
 }
 
-interface Character extends Box {
-  text: string;
+interface Character extends Box, Glyph {
   angle: number;
-  /** A space or line break that PDFium inferred from a gap. */
-  isInferred: boolean;
 }
 
-const UNKNOWN = '\ufffd';
 const LAST_CODE_POINT = 0x10ffff;
-/** Ligatures and Arabic presentation forms. Normalising everything would turn x² into x2. */
-const GLYPH_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
-/** PDFium puts the sign of the Arabic ending "-an" before its letter, and after lam it repeats the ending. */
-const MISPLACED_TANWIN = / \u064bا(ل)\u064bا|\u064b([\u0621-\u064a])ا/g;
-const HYPHENATED_WORD = /(?<=\p{Ll})-\n(\p{Ll}\S*) ?/gu;
 
 function readCharacter(page: PdfPage, textPage: number, index: number): Character {
   const { api } = page;
   const code = api.FPDFText_GetUnicode(textPage, index);
-  const text = code > 0 && code <= LAST_CODE_POINT ? String.fromCodePoint(code) : UNKNOWN;
+  const text = code > 0 && code <= LAST_CODE_POINT ? String.fromCodePoint(code) : UNKNOWN_CHARACTER;
   // A PDF's y axis points up, so its top is the larger number.
   const [left, bottom, right, top] = readOutputs(page, 'float', 4, (rect) =>
     api.FPDFText_GetLooseCharBox(textPage, index, rect),
@@ -63,29 +55,6 @@ function splitIntoLines(characters: Character[]): Character[][] {
     if (character.text.endsWith('\n')) lines.push([]);
   }
   return lines;
-}
-
-/** PDFium takes the room of a Devanagari vowel sign for a space. A line that has real spaces needs no others. */
-function withoutFalseSpaces(line: Character[]): Character[] {
-  const isDevanagari = line.some(({ text }) => /\p{Script=Devanagari}/u.test(text));
-  const hasRealSpaces = line.some(({ text, isInferred }) => text === ' ' && !isInferred);
-  return isDevanagari && hasRealSpaces ? line.filter(({ isInferred }) => !isInferred) : line;
-}
-
-function spell(line: Character[]): string {
-  return (
-    withoutFalseSpaces(line)
-      .map(({ text }) => text)
-      .join('')
-      .replace(GLYPH_FORMS, (forms) => forms.normalize('NFKC'))
-      .replace(MISPLACED_TANWIN, '$1$2\u064bا')
-      .replace(/\s+/g, ' ')
-      .replace(/\p{Cc}/gu, UNKNOWN)
-      // Word and PowerPoint draw their bullets with symbol fonts.
-      .replace(/^ ?\p{Co}(?!\p{Co})/u, '•')
-      .normalize('NFC')
-      .trim()
-  );
 }
 
 const isPrinted = ({ text }: Character): boolean => text.trim() !== '';
@@ -129,7 +98,7 @@ export function toReading(page: PdfPage, { lines: layerLines, turn }: TextLayer)
   }));
   const text = joinIntoParagraphs(language === 'ar' ? inPoints.map(mirror) : inPoints);
   return {
-    text: text.replace(HYPHENATED_WORD, (match, rest) => (match.endsWith(' ') ? `${rest}\n` : rest)),
+    text: joinHyphenatedWords(text),
     language,
     confidence: 1,
     turn,

@@ -1,4 +1,5 @@
 import type { Point } from '../box';
+import { Histogram } from '../histogram';
 import { best, median, steps, sum, weightedMedian } from '../numbers';
 import type { GreyImage } from './greyImage';
 import type { Print } from './print';
@@ -29,9 +30,11 @@ const TILT_ANGLES = steps(-21, 21, 0.75).map((degrees) => degrees * DEGREE);
 /** In letters: a patch holds a few words of a few lines. */
 const PATCH_RADIUS = 10;
 const SAMPLES_PER_LETTER_SIDE = 5;
-const BINS_PER_RADIUS = 4 * PATCH_RADIUS;
+const BINS_PER_LETTER = 4;
 const FEWEST_SAMPLES = 60;
 const MOST_VOTERS = 100;
+/** How far the best angle stands out in plain text. A lone streak stands out more, and must not count for more. */
+const FULL_CLARITY = 0.6;
 /** A tilt whose slope is further than this from its neighbours' has measured a picture or a stain. */
 const WILDEST_SLOPE = 0.1;
 
@@ -71,32 +74,26 @@ function cutIntoPatches(samples: Point[], radius: number): Patch[] {
   return [...patches.values()];
 }
 
-const bins = new Float64Array(2 * BINS_PER_RADIUS + 2);
+const histogram = new Histogram(2 * PATCH_RADIUS * BINS_PER_LETTER);
 
 /** Seen along its lines, ink piles up in a few bins. Seen from any other angle, it spreads evenly. */
 function piling({ ink }: Patch, angle: number): number {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
-  bins.fill(0);
-  for (const { x, y } of ink) {
-    const position = (y * cos - x * sin + 1) * BINS_PER_RADIUS;
-    const bin = Math.floor(position);
-    bins[bin] += bin + 1 - position;
-    bins[bin + 1] += position - bin;
-  }
-  let squares = 0;
-  for (let bin = 0; bin < bins.length; bin++) squares += bins[bin] * bins[bin];
-  return squares / ink.length;
+  histogram.clear();
+  for (const { x, y } of ink) histogram.add(y * cos - x * sin, 1);
+  return histogram.sharpness() / ink.length;
 }
 
 function measureTilt(patch: Patch, mainAngle: number, radius: number): Tilt {
   const scores = TILT_ANGLES.map((angle) => piling(patch, mainAngle + angle));
   const peak = Math.max(...scores);
+  const clarity = Math.min(FULL_CLARITY, peak / median(scores) - 1);
   return {
     x: patch.x + (radius * sum(patch.ink.map(({ x }) => x))) / patch.ink.length,
     y: patch.y + (radius * sum(patch.ink.map(({ y }) => y))) / patch.ink.length,
     slope: Math.tan(TILT_ANGLES[scores.indexOf(peak)]),
-    weight: Math.min(0.6, peak / median(scores) - 1) ** 2 * patch.ink.length ** 2,
+    weight: (clarity * patch.ink.length) ** 2,
   };
 }
 

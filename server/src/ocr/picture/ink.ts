@@ -1,4 +1,4 @@
-import type { Point } from '../box';
+import type { Box, Point } from '../box';
 import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
 
 /** Lighting changes slowly, so it is measured in square cells of this many pixels a side. */
@@ -92,4 +92,14 @@ function removeHalos({ width, height, pixels }: GreyImage, darkestNearby: GreyIm
       }
     }
   }
+}
+
+export function countInk({ width, height, pixels }: GreyImage, box: Box): number {
+  const right = Math.min(width, box.right);
+  const bottom = Math.min(height, box.bottom);
+  let count = 0;
+  for (let y = Math.max(0, box.top); y < bottom; y++) {
+    for (let x = Math.max(0, box.left); x < right; x++) count += Math.sign(pixels[y * width + x]);
+  }
+  return count;
 }

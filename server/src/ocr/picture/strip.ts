@@ -7,7 +7,7 @@ import type { InkLayer, Survey } from './survey';
 // In the strip's pixels.
 /** The height that Tesseract's networks read a line at. */
 const STRIP_HEIGHT = 48;
-const MARGIN_ABOVE = Number(process.env.MA ?? 7);
+const MARGIN_ABOVE = 7;
 const WRITING_HEIGHT = STRIP_HEIGHT - 2 * MARGIN_ABOVE;
 /** Tesseract imagines quotation marks and full stops in a wider margin. */
 const MARGIN_BESIDE = 4;

@@ -26,8 +26,8 @@ async function inBestScript(strip: GreyImage, words: Word[], languages: OcrLangu
   return words;
 }
 
-/** Cuts a line wherever it passes from sure words to doubtful ones, or back. */
-function splitByDoubt(words: Word[]): Word[][] {
+/** Cuts a line wherever it passes from its own words to foreign ones, or back. */
+function splitByScript(words: Word[]): Word[][] {
   const spans: Word[][] = [];
   for (const word of words) {
     const span = spans.at(-1);
@@ -39,7 +39,7 @@ function splitByDoubt(words: Word[]): Word[][] {
 
 /** Arabic and Hindi textbooks give names and terms in Latin letters. */
 async function withLatinTerms(strip: GreyImage, words: Word[]): Promise<Word[]> {
-  const spans = splitByDoubt(words).map(async (span) => {
+  const spans = splitByScript(words).map(async (span) => {
     if (!seemsForeign(span[0])) return span;
     const edges = span.flatMap(({ left, right }) => [left, right]);
     const inLatin = await recognise(sliceStrip(strip, Math.min(...edges), Math.max(...edges)), 'en');

@@ -37,7 +37,6 @@ export async function tryScripts(strips: GreyImage[], hint: OcrLanguage): Promis
     for (const language of oneLanguagePerScript(hint)) {
       const lines = await recogniseAll(isUpsideDown ? samples.map(turnOver) : samples, language);
       const confidence = weigh(lines);
-      if (process.env.DBG) console.log('trial', language, isUpsideDown, confidence.toFixed(2));
       if (confidence > winner.confidence + CLEAR_LEAD) winner = { language, isUpsideDown, confidence };
       if (winner.confidence >= CONVINCING) return winner;
     }
