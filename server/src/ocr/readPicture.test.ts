@@ -214,6 +214,12 @@ describe('what cannot be read', () => {
     expect(await textOf(await printPage([...specks, ...linesAt(120, 150, PROSE)]))).toBe(PROSE.join('\n'));
   });
 
+  test('a worksheet’s dotted lines are left out', async () => {
+    const image = await printPage(linesAt(80, 100, [...SENTENCES.en, ...Array(5).fill('. '.repeat(40))]));
+
+    expect(await textOf(image)).toBe(SENTENCES.en.join('\n'));
+  });
+
   test('a line that cannot be read is marked in its place', async () => {
     const isInSecondLine = (y: number) => y > 188 && y < 226;
     const image = await redraw(await printProse(), (x, y, at) => at(x, isInSecondLine(y) ? 414 - y : y));

@@ -1,6 +1,6 @@
 import { enclose, grow, heightOf, widthOf } from '../box';
 import { clamp, quantile, weightedMedian } from '../numbers';
-import type { Blob } from '../picture/blobs';
+import { isSolidDot, type Blob } from '../picture/blobs';
 import { shadeOfFrame } from '../picture/ground';
 import { hasWords } from '../picture/print';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
@@ -35,6 +35,10 @@ export function darknessOf(blobs: Blob[]): number {
   return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
 }
 
+function isDottedLine(blobs: Blob[]): boolean {
+  return blobs.filter(isSolidDot).length > Math.max(4, 0.7 * blobs.length);
+}
+
 /** A letter that touches the next line would make the chain two lines high, so it adds only its width. */
 function encloseChain(blobs: Blob[]): Inked {
   const usualHeight = quantile(blobs.map(heightOf), 0.8);
@@ -58,7 +62,7 @@ function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const blobs = findLetters(flatten(layer.ink, sheet), print);
   const specks = blobs.filter((blob) => !isLetter(blob)).map((blob) => encloseChain([blob]));
   const chains = chainLetters(blobs.filter(isLetter))
-    .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness)
+    .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness && !isDottedLine(letters))
     .map(encloseChain)
     .filter((chain) => shadeAround(chain, survey, tone, sheet) < DEEPEST_SHADE)
     .sort((a, b) => widthOf(b) - widthOf(a))

@@ -1,4 +1,4 @@
-import type { Box } from '../box';
+import { heightOf, widthOf, type Box } from '../box';
 import type { GreyImage } from './greyImage';
 
 /** Ink that hangs together: a letter, a dot, a joined-up word or a speck. */
@@ -52,4 +52,8 @@ export function findBlobs({ width, height, pixels }: GreyImage): Blob[] {
     if (remaining[index] > 0) blobs.push(takeBlob({ width, height, pixels: remaining }, index));
   }
   return blobs.filter((blob) => blob.area >= SMALLEST_AREA);
+}
+
+export function isSolidDot(blob: Blob): boolean {
+  return blob.area > 0.66 * Math.max(widthOf(blob), heightOf(blob)) ** 2;
 }

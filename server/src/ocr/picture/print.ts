@@ -1,6 +1,6 @@
 import { grow, heightOf, widthOf } from '../box';
 import { sum, weightedMedian } from '../numbers';
-import { findBlobs, type Blob } from './blobs';
+import { findBlobs, isSolidDot, type Blob } from './blobs';
 import type { GreyImage } from './greyImage';
 import { shadeOfFrame, type PhotoAndPaper } from './ground';
 
@@ -31,6 +31,7 @@ const weigh = (blob: Blob): number => blob.darkness ** 3 * Math.min(shorterSide(
 
 function hasLetterShape(blob: Blob): boolean {
   return (
+    !isSolidDot(blob) &&
     shorterSide(blob) >= SMALLEST_LETTER &&
     shorterSide(blob) <= LARGEST_LETTER &&
     Math.max(widthOf(blob), heightOf(blob)) <= LONGEST_LETTER * shorterSide(blob) &&

@@ -1,5 +1,5 @@
-import { centreY, heightOf, widthOf } from '../box';
-import { findBlobs } from '../picture/blobs';
+import { centreY, heightOf } from '../box';
+import { findBlobs, isSolidDot } from '../picture/blobs';
 import type { GreyImage } from '../picture/greyImage';
 import { sliceStrip, turnOver } from '../picture/strip';
 
@@ -11,11 +11,10 @@ function afterLeftBullet(strip: GreyImage): GreyImage | null {
   if (blobs.length < 2) return null;
 
   const [first, second] = blobs;
-  const side = Math.max(widthOf(first), heightOf(first));
-  const isSolidDot = side > height / 9 && side <= height / 3 && first.area > 0.66 * side ** 2;
+  const isBullet = isSolidDot(first) && heightOf(first) > height / 9 && heightOf(first) <= height / 3;
   const isLevel = Math.abs(centreY(first) - height / 2) < height / 8;
   const standsApart = second.left - first.right > height / 6;
-  return isSolidDot && isLevel && standsApart ? sliceStrip(strip, second.left, strip.width) : null;
+  return isBullet && isLevel && standsApart ? sliceStrip(strip, second.left, strip.width) : null;
 }
 
 /** The rest of a line that starts with a bullet, or null. The models know no bullet, and would read a letter. */
