@@ -6,8 +6,7 @@ import type { FileUri } from './files';
 export interface ViewShot {
   /**
    * Saves what a view shows as a JPEG of `pixels` in the cache. The view needs `collapsable={false}` and an
-   * opaque background. Only the pixels that it was drawn with are sharp, so lay it out at about
-   * `pixels / PixelRatio.get()` points.
+   * opaque background. Lay it out at `pixels / PixelRatio.get()` points, because iOS does not scale it.
    */
   capture(view: View, pixels: Size): Promise<FileUri>;
 }

@@ -5,7 +5,8 @@ import type { Drawing, PictureViewProps } from '../drawing';
 
 function PictureView({ picture, width, height }: PictureViewProps): ReactElement {
   return (
-    <Canvas style={{ width, height }}>
+    // Pages are saved in sRGB, and filters would blend differently in the default, Display P3.
+    <Canvas colorSpace="srgb" style={{ width, height }}>
       <Picture picture={picture} />
     </Canvas>
   );

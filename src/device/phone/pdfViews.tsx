@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
-import Pdf from 'react-native-pdf';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import Pdf, { type PdfProps } from 'react-native-pdf';
 import { PdfView } from 'react-native-pdf-light';
 
 import type { PdfPageProps, PdfViewerProps, PdfViews } from '../pdfViews';
@@ -22,36 +22,75 @@ function Thumbnail({ uri, pageNumber, onShown, onFailure }: PdfPageProps): React
   );
 }
 
-/** Holds one page still by turning scrolling off, since `singlePage` would turn zooming off too. */
-function Viewer({ uri, pageNumber, onShown, onFailure, onZoomChange }: PdfViewerProps): ReactElement {
-  const [isZoomed, setIsZoomed] = useState(false);
-
-  function handleScaleChange(scale: number): void {
-    setIsZoomed(scale >= LEAST_ZOOMED_SCALE);
-    onZoomChange?.(scale >= LEAST_ZOOMED_SCALE);
-  }
-
+// On both platforms react-native-pdf loads its file again, and zooms out, when any of its props changes.
+function PdfPage({
+  uri,
+  pageNumber,
+  onShown,
+  onFailure,
+  ...options
+}: PdfPageProps & Partial<PdfProps>): ReactElement {
   return (
     <Pdf
       source={{ uri }}
       page={pageNumber}
-      horizontal
-      maxScale={MAX_SCALE}
-      // On Android this centres the page. On iOS it brings swiping that cannot be turned off.
-      enablePaging={Platform.OS === 'android'}
-      // Android pans a zoomed page without it, and loads the file again when any prop changes.
-      scrollEnabled={Platform.OS === 'ios' && isZoomed}
       style={styles.fill}
       renderActivityIndicator={() => <ActivityIndicator />}
       onLoadComplete={() => onShown?.()}
       onError={() => onFailure?.()}
+      {...options}
+    />
+  );
+}
+
+/** With scrolling off the page holds still, and still pans once it is zoomed. */
+function AndroidViewer({ onZoomChange, ...page }: PdfViewerProps): ReactElement {
+  // Scales are relative to the width of the first page shown, so a wider page starts above 1.
+  const leastScale = useRef(Infinity);
+  useEffect(() => {
+    leastScale.current = Infinity;
+  }, [page.uri, page.pageNumber]);
+
+  function handleScaleChange(scale: number): void {
+    leastScale.current = Math.min(leastScale.current, scale);
+    onZoomChange?.(scale / leastScale.current >= LEAST_ZOOMED_SCALE);
+  }
+
+  return (
+    <PdfPage
+      {...page}
+      horizontal
+      enablePaging
+      scrollEnabled={false}
+      maxScale={MAX_SCALE}
       onScaleChanged={handleScaleChange}
     />
   );
 }
 
-export const phonePdfViews: PdfViews = { Thumbnail, Viewer };
+/** Only `singlePage` hides the neighbouring pages. It takes no touches, so a scroll view does the zooming. */
+function IosViewer({ onZoomChange, ...page }: PdfViewerProps): ReactElement {
+  return (
+    <ScrollView
+      maximumZoomScale={MAX_SCALE}
+      alwaysBounceVertical={false}
+      onScroll={({ nativeEvent }) => onZoomChange?.(nativeEvent.zoomScale >= LEAST_ZOOMED_SCALE)}
+      style={styles.fill}
+      contentContainerStyle={styles.fill}
+    >
+      <View style={styles.twiceAsSharp}>
+        <PdfPage {...page} singlePage />
+      </View>
+    </ScrollView>
+  );
+}
+
+export const phonePdfViews: PdfViews = {
+  Thumbnail,
+  Viewer: Platform.OS === 'ios' ? IosViewer : AndroidViewer,
+};
 
 const styles = StyleSheet.create({
   fill: { width: '100%', height: '100%', backgroundColor: 'transparent' },
+  twiceAsSharp: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
 });

@@ -14,6 +14,8 @@ export const phoneViewShot: ViewShot = {
       height: height / scale,
       format: 'jpg',
       quality: 0.95,
+      // The default way of drawing gives iOS a blank image of a view that is larger than the screen.
+      useRenderInContext: true,
       // Its own file would land outside the cache on iOS.
       result: 'base64',
     });
