@@ -81,7 +81,7 @@ export function centreOf({ x, y, w, h }: Rect): Point {
   return { x: x + w / 2, y: y + h / 2 };
 }
 
-export function rectAround({ x, y }: Point, { w, h }: Pick<Rect, 'w' | 'h'>): Rect {
+function rectAround({ x, y }: Point, { w, h }: Pick<Rect, 'w' | 'h'>): Rect {
   return { x: x - w / 2, y: y - h / 2, w, h };
 }
 

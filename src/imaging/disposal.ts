@@ -1,7 +1,7 @@
 export type SkiaObject = { dispose(): void };
 
 /** Marks an object to be disposed when the work ends, and gives it back. */
-export type Temporary = <Made extends SkiaObject>(object: Made) => Made;
+type Temporary = <Made extends SkiaObject>(object: Made) => Made;
 
 /** Pixels live outside the JavaScript heap, where waiting for the garbage collector would pile them up. */
 export function withTemporaries<Result>(work: (temporary: Temporary) => Result): Result {

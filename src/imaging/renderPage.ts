@@ -14,9 +14,8 @@ import { drawOverlays, loadOverlayAssets } from './overlays/drawOverlays';
 import { pageSize, shortSideOf, withShortSide } from './pageSize';
 import type { ImagingTools } from './tools';
 
-export type { EncodedImage };
-export type PageToRender = { sourceUri: FileUri; edits: PageEdits; signatureUris: Record<string, FileUri> };
-export type RenderedPage = { image: EncodedImage; thumbnail: EncodedImage; size: Size };
+type PageToRender = { sourceUri: FileUri; edits: PageEdits; signatureUris: Record<string, FileUri> };
+type RenderedPage = { image: EncodedImage; thumbnail: EncodedImage; size: Size };
 
 /** Pixels across an A4 sheet at 160 dpi, and at the 200 dpi that hard black edges need. */
 const SHORT_SIDE = 1323;

@@ -12,7 +12,7 @@ import { openDocument } from '../documents/openDocument';
 import type { Document, ImagePage, PdfPage } from '../documents/records';
 import type { PageText } from '../text/textRecords';
 
-export type PictureOfPage = {
+type PictureOfPage = {
   pdfPageId: string;
   /** A file in the cache, which is used up. */
   uri: FileUri;

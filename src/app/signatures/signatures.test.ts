@@ -43,22 +43,23 @@ async function addDocumentWith(store: AppStore, overlays: Overlay[]) {
   return id;
 }
 
-test('a signature is a transparent PNG, trimmed to its ink', async () => {
+async function savedImage(handwriting = SLASH) {
   const { phone, store } = await launch();
+  return lookAtStored(phone, (await store.dispatch(saveSignature(handwriting))).imageUri);
+}
 
-  const { imageUri } = await store.dispatch(saveSignature(SLASH));
+test('a signature’s image is transparent around the ink', async () => {
+  expect((await savedImage()).colorAt({ x: 0.1, y: 0.1 })[3]).toBe(0);
+});
 
-  const { colorAt, boundsOf } = await lookAtStored(phone, imageUri);
-  expect(colorAt({ x: 0.1, y: 0.1 })[3]).toBe(0);
-  expect(boundsOf(isDark)?.w).toBeGreaterThan(0.95);
+test('a signature’s image is trimmed to its ink', async () => {
+  expect((await savedImage()).boundsOf(isDark)?.w).toBeGreaterThan(0.95);
 });
 
 test('a single tap leaves a dot', async () => {
-  const { phone, store } = await launch();
+  const { colorAt } = await savedImage({ ...SLASH, strokes: [[{ x: 50, y: 50 }]] });
 
-  const { imageUri } = await store.dispatch(saveSignature({ ...SLASH, strokes: [[{ x: 50, y: 50 }]] }));
-
-  expect(isDark((await lookAtStored(phone, imageUri)).colorAt({ x: 0.5, y: 0.5 }))).toBe(true);
+  expect(isDark(colorAt({ x: 0.5, y: 0.5 }))).toBe(true);
 });
 
 test('a signature is still there after a restart', async () => {

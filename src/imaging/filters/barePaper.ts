@@ -48,6 +48,8 @@ function paintOver(image: Pixels, isPaper: Uint8Array): Pixels {
   const sums = new Float32Array(image.data.length);
 
   const sweep = (start: number, step: number, count: number): void => {
+    // The outermost pixels belong to no area, and go with their neighbours.
+    isPaper[start] ||= isPaper[start + step];
     let paper = -1;
     for (let pixel = start; pixel !== start + step * count; pixel += step) {
       if (isPaper[pixel]) paper = pixel;

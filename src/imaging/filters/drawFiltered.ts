@@ -10,7 +10,7 @@ import { INK_SHARE } from './ground';
 import type { Lighting } from './lighting';
 
 /** `lighting` may be null for a filter that does not need it. */
-export type PageToFilter = { photo: SkImage; lighting: Lighting | null; size: Size };
+type PageToFilter = { photo: SkImage; lighting: Lighting | null; size: Size };
 
 /** At ±50, every tone moves by a quarter of the way from black to white. */
 const TONE_PER_STEP = 0.005;

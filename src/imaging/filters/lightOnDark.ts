@@ -8,7 +8,8 @@ export type Views = { photo: Pixels; background: Pixels };
 
 /** Writing is this many times as light as what it is written on, judged by its green. */
 const DARK_MARK = 0.9;
-const LIGHT_MARK = 1.3;
+const CHALK = 1.3;
+const SMALL_WHITE_PRINT = 1.1;
 const GREEN = 1;
 /** The thickest stroke of chalk, and the widest blur at a hard shadow's edge, in pixels. */
 const REACH = 4;
@@ -26,7 +27,7 @@ export function isBlackboard(sheet: Area, views: Views): boolean {
       lightnessAt(photo, pixel - rows),
       lightnessAt(photo, pixel + rows),
     );
-    if (lightnessAt(photo, pixel) > LIGHT_MARK * ground) lightMarks++;
+    if (lightnessAt(photo, pixel) > CHALK * ground) lightMarks++;
   }
   return outnumbersDarkMarks(lightMarks, sheet, views);
 }
@@ -41,7 +42,7 @@ export function isBanner(area: Area, isPaper: Uint8Array, views: Views): boolean
     let marks = 0;
     let pixel = top + photo.width;
     for (; !band.has(pixel) && isAwayFromPaper(isPaper, pixel); pixel += photo.width) {
-      if (lightnessAt(photo, pixel) > LIGHT_MARK * lightnessAt(background, top)) marks++;
+      if (lightnessAt(photo, pixel) > SMALL_WHITE_PRINT * lightnessAt(background, top)) marks++;
     }
     if (band.has(pixel)) lightMarks += marks;
   }

@@ -94,7 +94,7 @@ export default function DragTarget<Shape>({
         accessible
         role="button"
         aria-label={label}
-        accessibilityActions={[{ name: 'activate' }, ...NUDGES]}
+        accessibilityActions={onTap ? [{ name: 'activate', label: 'Select' }, ...NUDGES] : NUDGES}
         onAccessibilityAction={handleAccessibilityAction}
         style={[styles.target, placement]}
       >

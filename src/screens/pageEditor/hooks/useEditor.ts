@@ -9,7 +9,7 @@ import type { Size } from '../../../lib/geometry';
 import { canUndo, commitEdits, startHistory, undoEdits } from '../logic/history';
 
 /** `typing` is the text tool with the keyboard open. */
-export type Tool = 'straighten' | 'crop' | 'filters' | 'text' | 'typing' | 'signature';
+type Tool = 'straighten' | 'crop' | 'filters' | 'text' | 'typing' | 'signature';
 
 type Change = (edits: PageEdits) => PageEdits;
 
