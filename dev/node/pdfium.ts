@@ -8,7 +8,7 @@ import type { Rect, Size } from '../../src/lib/geometry';
 export type Pixels = Size & { data: Uint8Array };
 
 /** A page's size in points, as it is shown, and its text. */
-export type PageContents = Size & { text: string };
+type PageContents = Size & { text: string };
 
 const WHITE = 0xffffffff;
 const WITH_ANNOTATIONS = 0x01;

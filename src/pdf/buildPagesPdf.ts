@@ -9,7 +9,7 @@ import { stopIfCancelled, type PrintJob } from './print/printJob';
 import { addTextLayer, type TextLayer } from './textLayer/addTextLayer';
 import { embedBlankFont } from './textLayer/blankFont';
 
-export type ImagePageSource = PrintableImage & { kind: 'image'; textLayer: TextLayer | null };
+type ImagePageSource = PrintableImage & { kind: 'image'; textLayer: TextLayer | null };
 
 /** `pageNumber` counts from 1. */
 type ImportedPageSource = { kind: 'pdf'; uri: FileUri; pageNumber: number };

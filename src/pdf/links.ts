@@ -11,7 +11,7 @@ import {
 import { dictAt, dictsAt, itemsAt, valueAt } from './pdfFile';
 
 /** A link that leads to a page of its own PDF. */
-export type InnerLink = {
+type InnerLink = {
   annotation: PDFDict;
   pageRef: PDFObject;
   /** The spot and the zoom to show there. */

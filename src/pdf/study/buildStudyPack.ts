@@ -10,7 +10,7 @@ import { coverBlocks } from './cover';
 import { packSections, type PackWriting } from './packSections';
 import { numberPages } from './pageNumbers';
 
-export type StudyPack = PackWriting & {
+type StudyPack = PackWriting & {
   date: string;
   /** The document's exported PDF, when the pack is to show its pages. */
   pagesPdf: Uint8Array | null;

@@ -27,7 +27,7 @@ export type PackWriting = {
 };
 
 /** Starts on a sheet of its own, and has a bookmark and a line on the cover. */
-export type Section = { name: string; blocks: Markup[] };
+type Section = { name: string; blocks: Markup[] };
 
 type SectionDraft = Section & { detail: string; isOutdated?: boolean };
 
