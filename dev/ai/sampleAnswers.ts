@@ -21,17 +21,20 @@ and brightness both limit the speed of the process.`;
 
 const SENTENCES_OF_LENGTH: Record<SummaryLength, number> = { short: 2, medium: 4, detailed: 6 };
 
-const SAMPLE_OF_LANGUAGE: Partial<Record<string, string>> = {
-  ar: 'هذه ترجمة تجريبية. تحوّل النباتات ضوء الشمس إلى طاقة في عملية التركيب الضوئي (photosynthèse)، وتطلق الأكسجين.',
-  ary: 'هادي غير ترجمة للتجربة. النباتات كتحوّل الضو ديال الشمس لطاقة، وكتطلق الأوكسيجين.',
-  de: 'Dies ist eine Beispielübersetzung. Pflanzen wandeln Sonnenlicht in Energie um und geben Sauerstoff ab.',
-  es: 'Esta es una traducción de muestra. Las plantas convierten la luz del sol en energía y liberan oxígeno.',
-  fr: 'Ceci est un exemple de traduction. Les plantes transforment la lumière en énergie et libèrent de l’oxygène.',
-  hi: 'यह एक नमूना अनुवाद है। पौधे सूर्य के प्रकाश को ऊर्जा में बदलते हैं और ऑक्सीजन छोड़ते हैं।',
+const ENGLISH_NOTE = 'This is a sample. With an AI model, the text below would be translated.';
+
+const NOTE_OF_LANGUAGE: Partial<Record<string, string>> = {
+  ar: 'هذا مثال فقط. عند ربط نموذج ذكاء اصطناعي، سيُترجَم النص التالي إلى العربية.',
+  ary: 'هادا غير مثال. ملي يتربط موديل ديال الذكاء الاصطناعي، النص اللي لتحت غادي يتترجم للدارجة.',
+  de: 'Dies ist ein Beispiel. Mit einem KI-Modell würde der folgende Text ins Deutsche übersetzt.',
+  es: 'Esto es una muestra. Con un modelo de IA, el texto siguiente se traduciría al español.',
+  fr: 'Ceci est un exemple. Avec un modèle d’IA, le texte ci-dessous serait traduit en français.',
+  hi: 'यह एक नमूना है। एआई मॉडल जुड़ने पर नीचे दिए गए पाठ का हिंदी में अनुवाद होगा।',
 };
 
-const MAX_SENTENCE_LENGTH = 240;
-const MIN_SENTENCE_WORDS = 4;
+const MAX_SENTENCE_LENGTH = 300;
+/** At least five words and a closing mark, which leaves out headings and page numbers. */
+const WHOLE_SENTENCE = /^(\S+ ){4,}\S*[.!?؟।]$/;
 
 export function sampleReading(text = SAMPLE_PAGE_TEXT): OcrReply {
   const lines = text.split('\n').map((line, row, rows) => ({
@@ -41,37 +44,42 @@ export function sampleReading(text = SAMPLE_PAGE_TEXT): OcrReply {
   return { text, language: 'en', confidence: 0.95, turn: 0, lines: lines.filter((line) => line.text !== '') };
 }
 
-/** Joins broken words and lines, and mends a zero that stands for the letter o. */
+/** Mends broken lines, stray spaces and a zero that stands for the letter o, and drops a page number. */
 export function sampleImprovement({ text }: ImproveRequest): TextReply {
   const mended = text
     .replace(/-\n(?=\p{Ll})/gu, '')
     .replace(/(\S)\n(?=\p{Ll})/gu, '$1 ')
-    .replace(/(^|\D)0(?=[a-z]{2})/g, '$1o');
+    .replace(/ +(?=[ ,.])/g, '')
+    .replace(/(^|\D)0(?=\p{Ll}{2})/gu, '$1o')
+    .replace(/\n\n\d{1,3}$/, '');
   return { text: mended };
 }
 
-/** The first sentences as the paragraph, and sentences from all over the text as the key points. */
+/** The first sentences as the paragraph, and others from all over the text as the key points. */
 export function sampleSummary({ text, length }: SummaryRequest): SummaryReply {
   const sentences = sentencesOf(text);
   const count = SENTENCES_OF_LENGTH[length];
-  const step = Math.max(1, Math.floor(sentences.length / (count + 1)));
-  const spread = sentences.filter((_, index) => index % step === step - 1);
-  return { summary: sentences.slice(0, count).join(' '), keyPoints: spread.slice(0, count + 1) };
+  const others = sentences.length > count ? sentences.slice(count) : sentences;
+  return { summary: sentences.slice(0, count).join(' '), keyPoints: pickEvenly(others, count + 1) };
 }
 
-/** A fixed sample in the language for each paragraph. A language without a sample gets the text back. */
+/** The text as it is, under a note in the language. */
 export function sampleTranslation({ text, language }: TranslateRequest): TextReply {
-  const paragraphs = text.trim().split(/\n\s*\n/);
-  return { text: paragraphs.map((paragraph) => SAMPLE_OF_LANGUAGE[language] ?? paragraph).join('\n\n') };
+  return { text: `${NOTE_OF_LANGUAGE[language] ?? ENGLISH_NOTE}\n\n${text}` };
 }
 
-/** The text's different sentences, without its headings where it has anything else. Never none. */
+/** The text's different sentences or, where it has none, the beginnings of its paragraphs. */
 export function sentencesOf(text: string): string[] {
   const pieces = text
     .trim()
-    .replace(/([.!?؟।])\s+/g, '$1\n\n')
-    .split(/\n\s*\n/)
-    .map((piece) => piece.replace(/\s+/g, ' ').trim().slice(0, MAX_SENTENCE_LENGTH));
-  const sentences = pieces.filter((piece) => piece.split(' ').length >= MIN_SENTENCE_WORDS);
+    .split(/(?<=[.!?؟।])\s+|\n\s*\n/)
+    .map((piece) => piece.replace(/\s+/g, ' ').trim().replace(/^• /, '').slice(0, MAX_SENTENCE_LENGTH));
+  const sentences = pieces.filter((piece) => WHOLE_SENTENCE.test(piece));
   return [...new Set(sentences.length > 0 ? sentences : pieces)];
+}
+
+/** At most `count` sentences, evenly spaced. */
+export function pickEvenly(sentences: string[], count: number): string[] {
+  const length = Math.min(count, sentences.length);
+  return Array.from({ length }, (_, index) => sentences[Math.floor((index * sentences.length) / length)]);
 }

@@ -1,6 +1,6 @@
 import type { Question, QuizReply, QuizRequest } from '@dogear/contract';
 
-import { sentencesOf } from './sampleAnswers';
+import { pickEvenly, sentencesOf } from './sampleAnswers';
 
 type Wording = Pick<Question, 'prompt' | 'options' | 'answerIndex'>;
 /** A sentence, the word in it that is asked for, and words of the text that do not belong there. */
@@ -13,7 +13,7 @@ let questionsMade = 0;
 
 /** Questions that each hide one long word of one sentence. The right answers go A, B, C, D or True, False. */
 export function sampleQuiz({ text, count, type }: QuizRequest): QuizReply {
-  const sentences = sentencesOf(text);
+  const sentences = pickEvenly(sentencesOf(text), count);
   const questions = Array.from({ length: count }, (_, index) => {
     const gap = chooseGap(sentences, index);
     questionsMade += 1;
@@ -21,7 +21,7 @@ export function sampleQuiz({ text, count, type }: QuizRequest): QuizReply {
       ...(type === 'trueFalse' ? wordAsStatement(gap, index) : wordAsChoice(gap, index)),
       id: `sample-${Date.now()}-${questionsMade}`,
       type,
-      explanation: `The text says “${gap.answer}” here.`,
+      explanation: `The word that belongs in this sentence is “${gap.answer}”.`,
       quote: gap.sentence,
     };
   });
@@ -33,7 +33,7 @@ function chooseGap(sentences: string[], index: number): Gap {
   const words = wordsByLength(sentence);
   const answer = words[Math.floor(index / sentences.length) % words.length] ?? sentence;
   const others = wordsByLength(sentences.join(' ')).filter((word) => !words.includes(word));
-  const decoys = new Set([...others.slice(index), ...others, ...SPARE_DECOYS]);
+  const decoys = new Set([...others.slice(index * DECOY_COUNT), ...others, ...SPARE_DECOYS]);
   return { sentence, answer, decoys: [...decoys].slice(0, DECOY_COUNT) };
 }
 

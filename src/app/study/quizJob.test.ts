@@ -81,7 +81,7 @@ describe('other sources', () => {
 
     const [question] = await addQuiz({ sourceKind: 'translation', language: 'fr' });
 
-    expect(phone.ai.requests.quiz[0].text).toContain('Les plantes');
+    expect(phone.ai.requests.quiz[0].text).toContain('en français');
     expect(question.page).toBeNull();
   });
 
