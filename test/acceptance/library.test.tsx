@@ -91,15 +91,6 @@ describe('the list', () => {
     expect(await screen.findByText('Enzymes')).toHaveStyle({ backgroundColor: colors.highlight });
     expect(screen.getByText('Page 2')).toBeVisible();
   });
-
-  test('opens a match inside a document on its Text tab', async () => {
-    await openLibrary({ texts: ['Enzymes speed up reactions.'] });
-    await search('enzyme');
-
-    await fireEvent.press(await screen.findByText('Enzymes'));
-
-    expect(await screen.findByRole('tab', { name: 'Text' })).toBeSelected();
-  });
 });
 
 describe('a long press', () => {

@@ -107,6 +107,18 @@ test('a refusal shows its reason, and Retry reads the page', async () => {
   expect(await screen.findByText('Photosynthesis')).toBeVisible();
 });
 
+test('a job that fails after the user has left shows on the document’s card', async () => {
+  await openText();
+  const release = phone.ai.hold();
+  phone.ai.refuseNext('Too many requests.');
+  await tap('Extract text');
+  await tap('Back');
+
+  release();
+
+  expect(await screen.findByText('Text failed')).toBeVisible();
+});
+
 test('Re-extract asks before it replaces an edit', async () => {
   await openText({ texts: ['Cells'] });
   await typeOnFirstPage('My own words');
@@ -157,6 +169,15 @@ test('a page read with low confidence can be retaken, and is then read again', a
   expect(await screen.findByText('Sharp at last')).toBeVisible();
 });
 
+test('pages that were hard to read are counted above the text', async () => {
+  phone.ai.answers.ocr = () => ({ ...sampleReading(), confidence: 0.4 });
+  await openText({ pageCount: 2 });
+
+  await tap('Extract text');
+
+  expect(await screen.findByText('2 pages were hard to read.')).toBeVisible();
+});
+
 test('a page found sideways offers to turn it', async () => {
   phone.ai.answers.ocr = () => ({ ...sampleReading(), turn: 90 });
   await openText();
@@ -167,7 +188,7 @@ test('a page found sideways offers to turn it', async () => {
   await waitFor(() => expect(screen.queryByText('This page is sideways.')).toBeNull());
 });
 
-test('a search match shows a marked snippet, and opens its page with the word marked', async () => {
+test('a search match opens its page with the word marked', async () => {
   await addDocument(await phone.launch(), { texts: ['Sommaire', 'Les élèves révisent.'] });
   await openApp(phone);
 

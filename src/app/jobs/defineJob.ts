@@ -6,10 +6,8 @@ import { explain, ExplainedError } from '../../lib/errors';
 import { unlessAborted } from '../../lib/wait';
 import type { AppThunk } from '../core/store';
 import { endJob } from './endJob';
-import { createJobRun } from './jobRun';
-import type { JobRun, KeptReplies } from './jobRun';
-import { isActive, jobAdded, jobChanged, selectJob } from './jobsSlice';
-import type { Job, JobKind } from './jobsSlice';
+import { createJobRun, type JobRun, type KeptReplies } from './jobRun';
+import { isActive, jobAdded, jobChanged, selectJob, type Job, type JobKind } from './jobsSlice';
 import { liveJobs } from './liveJobs';
 import { noteActiveJobs } from './restoreJobs';
 

@@ -1,5 +1,4 @@
-import { MAX_REQUEST_CHARACTERS } from '@dogear/contract';
-import type { TextReply } from '@dogear/contract';
+import { MAX_REQUEST_CHARACTERS, type TextReply } from '@dogear/contract';
 
 import { chunkText } from '../../lib/chunkText';
 import type { JobRun } from './jobRun';

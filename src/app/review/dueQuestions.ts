@@ -3,8 +3,7 @@ import type { DocumentCard } from '../documents/cards';
 import { selectCards } from '../documents/librarySlice';
 import { openDocument } from '../documents/openDocument';
 import type { Document } from '../documents/records';
-import { questionsToAsk } from '../study/askedQuestions';
-import type { AskedQuestion } from '../study/askedQuestions';
+import { questionsToAsk, type AskedQuestion } from '../study/askedQuestions';
 import { countDue, dueTimeOf, examFor } from './schedule';
 
 /** A sitting that fits between two lectures. Whatever is left makes the next round. */

@@ -1,6 +1,5 @@
 import type { Document } from '../documents/records';
-import { numberedPages } from '../study/askedQuestions';
-import type { NumberedPage } from '../study/askedQuestions';
+import { numberedPages, type NumberedPage } from '../study/askedQuestions';
 
 export type Progress = {
   questionCount: number;

@@ -2,8 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { foldText } from '../../lib/foldText';
 import type { DocumentCard } from '../documents/cards';
-import { hasAllWords } from './query';
-import type { Query } from './query';
+import { hasAllWords, type Query } from './query';
 import type { TextMatch } from './searchTexts';
 
 export type SearchResult = { card: DocumentCard; textMatch: TextMatch | null };

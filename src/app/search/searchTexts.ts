@@ -4,8 +4,7 @@ import type { MarkedText } from '../../lib/words';
 import type { AppThunk, ThunkContext } from '../core/store';
 import type { DocumentCard } from '../documents/cards';
 import { readFoldedPages, readPageText } from '../documents/storage/searchTexts';
-import { matchPages } from './query';
-import type { PageMatch, Query } from './query';
+import { matchPages, type PageMatch, type Query } from './query';
 import { snippetOf } from './snippets';
 
 export type TextMatch = PageMatch & { documentId: string; query: Query };

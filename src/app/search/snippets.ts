@@ -1,7 +1,6 @@
 import { foldText } from '../../lib/foldText';
 import type { TextRange } from '../../lib/readingLayout';
-import { rangesOf, wordsOf } from '../../lib/words';
-import type { MarkedText } from '../../lib/words';
+import { rangesOf, wordsOf, type MarkedText } from '../../lib/words';
 import type { Query } from './query';
 
 /** A word that a hyphen breaks over two lines is one word, as it is when folded. */

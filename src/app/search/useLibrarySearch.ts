@@ -4,10 +4,8 @@ import { ignoreFailure } from '../../lib/errors';
 import { useAppDispatch } from '../core/hooks';
 import type { DocumentCard } from '../documents/cards';
 import { parseQuery } from './query';
-import { rankResults } from './rankResults';
-import type { SearchResult } from './rankResults';
-import { searchTexts } from './searchTexts';
-import type { TextMatch } from './searchTexts';
+import { rankResults, type SearchResult } from './rankResults';
+import { searchTexts, type TextMatch } from './searchTexts';
 
 type LibrarySearch = {
   /** Every card while nothing is typed. */

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { ignoreFailure } from '../../lib/errors';
 import { useAppDispatch } from '../core/hooks';
-import { readSnippet } from './searchTexts';
-import type { Snippet, TextMatch } from './searchTexts';
+import { readSnippet, type Snippet, type TextMatch } from './searchTexts';
 
 /** The marked words around a match. They are read when its row is shown, and are null until then. */
 export function useSnippet(match: TextMatch | null): Snippet | null {

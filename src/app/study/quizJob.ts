@@ -1,5 +1,4 @@
-import { QUIZ_FAILED_REASON, quizRequestSchema } from '@dogear/contract';
-import type { Question, QuizRequest } from '@dogear/contract';
+import { QUIZ_FAILED_REASON, quizRequestSchema, type Question, type QuizRequest } from '@dogear/contract';
 import { z } from 'zod';
 
 import { AiFailure } from '../../api/aiFailure';
@@ -9,8 +8,7 @@ import { defineJob } from '../jobs/defineJob';
 import type { JobRun } from '../jobs/jobRun';
 import { excerptOf, pageIdsOfQuotes } from './quizExcerpt';
 import { newRecord, readSource } from './sources';
-import { quizSchema } from './studyRecords';
-import type { Quiz } from './studyRecords';
+import { quizSchema, type Quiz } from './studyRecords';
 
 const MAX_TRIES = 2;
 

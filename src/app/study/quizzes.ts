@@ -1,12 +1,9 @@
 import { ExplainedError } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
-import { changeDocument } from '../documents/changeDocument';
-import type { ChangeOptions } from '../documents/changeDocument';
+import { changeDocument, type ChangeOptions } from '../documents/changeDocument';
 import { memoryAfterAnswer } from '../review/schedule';
-import { correctionSchema } from './correction';
-import type { Correction } from './correction';
-import { isRight } from './round';
-import type { Answer } from './round';
+import { correctionSchema, type Correction } from './correction';
+import { isRight, type Answer } from './round';
 import type { Quiz, QuizQuestion } from './studyRecords';
 
 type QuizAddress = { documentId: string; quizId: string };

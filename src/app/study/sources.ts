@@ -2,18 +2,21 @@ import { MIN_STUDY_CHARACTERS } from '@dogear/contract';
 
 import type { System } from '../../device/system';
 import { ExplainedError } from '../../lib/errors';
-import type { AppThunk } from '../core/store';
+import type { AppThunk, RootState } from '../core/store';
 import { openDocument } from '../documents/openDocument';
 import type { Document } from '../documents/records';
-import { readFullText } from '../text/fullText';
-import type { FullText } from '../text/fullText';
+import { readFullText, selectFullText, type FullText } from '../text/fullText';
 import type { Quiz } from './studyRecords';
 import { summaryAsText } from './summarise';
 
 /** What study material is made from. Only the document's own text has pages. */
 export type Source = FullText & { hash: string };
 
-export function isEnoughToStudy(text: string): boolean {
+export function selectHasEnoughText(state: RootState, documentId: string): boolean {
+  return isEnoughToStudy(selectFullText(state, documentId).text);
+}
+
+function isEnoughToStudy(text: string): boolean {
   return text.trim().length >= MIN_STUDY_CHARACTERS;
 }
 

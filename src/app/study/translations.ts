@@ -4,8 +4,7 @@ import { changeDocument } from '../documents/changeDocument';
 import { defineJob } from '../jobs/defineJob';
 import { rewriteInChunks } from '../jobs/rewriteInChunks';
 import { newRecord, readSource } from './sources';
-import { translationSchema } from './studyRecords';
-import type { Summary, Translation } from './studyRecords';
+import { translationSchema, type Summary, type Translation } from './studyRecords';
 
 /** A document has one translation for each language, so a new one replaces the last. */
 export const translationJob = defineJob({

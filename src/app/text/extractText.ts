@@ -1,5 +1,4 @@
-import { LOW_OCR_CONFIDENCE } from '@dogear/contract';
-import type { OcrLanguage, OcrReply } from '@dogear/contract';
+import { LOW_OCR_CONFIDENCE, type OcrLanguage, type OcrReply } from '@dogear/contract';
 import { z } from 'zod';
 
 import { pageGeometrySchema } from '../../imaging/edits';
@@ -13,8 +12,7 @@ import type { Document, Page } from '../documents/records';
 import { defineJob } from '../jobs/defineJob';
 import type { JobRun } from '../jobs/jobRun';
 import { draftText, reviseText } from './draftText';
-import { pageRequestSchema, requestPages, waitingPage } from './pageRequests';
-import type { PageRequest } from './pageRequests';
+import { pageRequestSchema, requestPages, waitingPage, type PageRequest } from './pageRequests';
 import { unreadPages } from './pageStates';
 import { createUploadPreparer } from './pageUploads';
 

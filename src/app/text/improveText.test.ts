@@ -27,6 +27,27 @@ test('a proposal changes nothing until it is accepted', async () => {
   expect(app.shownTexts()).toEqual(['0xygen', 'glucose']);
 });
 
+test('a page that the AI leaves as it is gets no proposal', async () => {
+  app = await launchWithDocument({ texts: ['oxygen', 'gluc0se'] });
+
+  await improve();
+
+  expect(app.firstText().proposal).toBeNull();
+});
+
+test('flawless text is reported as such', async () => {
+  app = await launchWithDocument({ texts: ['oxygen'] });
+
+  expect(await improve()).toEqual({ hasFoundNothing: true });
+});
+
+test('a failure is not taken for flawless text', async () => {
+  app = await launchWithDocument({ texts: ['oxygen'] });
+  app.phone.ai.refuseNext('Busy.');
+
+  expect(await improve()).toEqual({ hasFoundNothing: false });
+});
+
 test('Discard leaves the text as it was', async () => {
   app = await launchWithDocument({ texts: ['0xygen'] });
   const before = app.firstText();

@@ -6,11 +6,11 @@ import { openDocument } from '../documents/openDocument';
 import type { Document, Page } from '../documents/records';
 import { defineJob } from '../jobs/defineJob';
 import type { JobRun } from '../jobs/jobRun';
+import { selectJob } from '../jobs/jobsSlice';
 import { rewriteInChunks } from '../jobs/rewriteInChunks';
 import { runSteps } from '../jobs/runSteps';
 import { draftText, reviseText } from './draftText';
-import { pageRequestSchema, requestPages, waitingPage } from './pageRequests';
-import type { PageRequest } from './pageRequests';
+import { pageRequestSchema, requestPages, waitingPage, type PageRequest } from './pageRequests';
 import { hasProposal, hasWords, shownText } from './textRecords';
 
 export const improvementJob = defineJob({
@@ -32,9 +32,18 @@ export function improvablePages({ pages, texts }: Document): Page[] {
   return unimproved.length > 0 ? unimproved : withText;
 }
 
-/** Gets a proposal for each page. It is stored with the page until the user accepts or discards it. */
-export function improvePages(document: Document, pages: Page[]): AppThunk<Promise<void>> {
-  return improvementJob.start(document.id, requestPages(document, pages));
+/** Gets a proposal for each page that the AI would change. It is stored until the user accepts or discards it. */
+export function improvePages(
+  document: Document,
+  pages: Page[],
+): AppThunk<Promise<{ hasFoundNothing: boolean }>> {
+  return async (dispatch, getState) => {
+    await dispatch(improvementJob.start(document.id, requestPages(document, pages)));
+    if (selectJob(getState(), document.id, 'improve')?.status !== 'done') return { hasFoundNothing: false };
+
+    const { texts } = await dispatch(openDocument(document.id));
+    return { hasFoundNothing: !pages.some(({ id }) => hasProposal(texts[id])) };
+  };
 }
 
 export function acceptProposals(documentId: string, pages: Page[]): AppThunk<Promise<Document>> {
@@ -59,18 +68,23 @@ export function discardProposals(documentId: string, pages: Page[]): AppThunk<Pr
 }
 
 function proposeForPage({ documentId, signal, ai }: JobRun, request: PageRequest): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { system }) => {
     const document = await dispatch(openDocument(documentId));
     if (!waitingPage(document, request)) return;
 
+    const original = shownText(document.texts[request.pageId]);
     const proposal = await rewriteInChunks(
       // Not the job's own steps: its progress counts pages, however many chunks a page has.
       { runSteps: (chunks, step) => runSteps(chunks, step, signal) },
-      shownText(document.texts[request.pageId]),
+      original,
       (text) => ai.improve({ text }),
     );
     function propose(draft: Document): void {
-      if (waitingPage(draft, request)) draftText(draft, request.pageId).proposal = proposal;
+      if (!waitingPage(draft, request)) return;
+      const text = draftText(draft, request.pageId);
+      // An unchanged page leaves the user nothing to decide.
+      if (proposal.trim() === original.trim()) reviseText(text, { improvedText: original }, system.now());
+      else text.proposal = proposal;
     }
     await dispatch(changeDocument(documentId, propose, { isEdit: false }));
   };

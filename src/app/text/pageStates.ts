@@ -1,11 +1,9 @@
 import { LOW_OCR_CONFIDENCE } from '@dogear/contract';
 
 import { showsSamePaper } from '../../imaging/edits';
-import { toRotation } from '../../lib/geometry';
-import type { Rotation } from '../../lib/geometry';
+import { toRotation, type Rotation } from '../../lib/geometry';
 import type { Document, Page } from '../documents/records';
-import { hasOwnWork, hasWords } from './textRecords';
-import type { PageText } from './textRecords';
+import { hasOwnWork, hasWords, type PageText } from './textRecords';
 
 /** Whether the page has been read, even if it proved blank, or has had its text typed in. */
 export function isRead(text: PageText | undefined): boolean {

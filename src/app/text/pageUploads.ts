@@ -1,8 +1,7 @@
 import type { OcrRequest } from '@dogear/contract';
 
 import { renderForReading } from '../../imaging/renderForReading';
-import { openForCutting } from '../../pdf/cutPage';
-import type { CutPage } from '../../pdf/cutPage';
+import { openForCutting, type CutPage } from '../../pdf/cutPage';
 import type { Services } from '../core/services';
 import { folderOf } from '../documents/documentFiles';
 import type { Page } from '../documents/records';

@@ -35,7 +35,11 @@ export function hasProposal(text: PageText | undefined): text is PageText & { pr
   return typeof text?.proposal === 'string';
 }
 
+export function isImproved(text: PageText): boolean {
+  return shownText(text) !== text.rawText;
+}
+
 /** Whether reading the page again would replace something that reading cannot bring back. */
 export function hasOwnWork(text: PageText | undefined): boolean {
-  return text !== undefined && (text.isEdited || text.improvedText !== null || hasProposal(text));
+  return text !== undefined && (text.isEdited || isImproved(text) || hasProposal(text));
 }

@@ -6,9 +6,9 @@ import { colors, radii, spacing } from '../../styles/theme';
 import Text from './Text';
 import type { Tone } from './Text';
 
-export type BadgeKind = 'info' | 'neutral' | 'success' | 'warning' | 'danger';
+type BadgeKind = 'info' | 'neutral' | 'success' | 'warning' | 'danger';
 
-type BadgeProps = { label: string; kind?: BadgeKind; icon?: LucideIcon };
+export type BadgeProps = { label: string; kind?: BadgeKind; icon?: LucideIcon };
 
 const LOOKS: Record<BadgeKind, { fill: string; tone: Tone }> = {
   info: { fill: colors.tint, tone: 'badge' },

@@ -1,5 +1,4 @@
-import { createContext, useCallback, useEffect, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import ConfirmDialog from './ConfirmDialog';
 import type { Question } from './ConfirmDialog';

@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import Button from './Button';
 import Text from './Text';
 import type { Tone } from './Text';
 
-type NoticeKind = 'info' | 'warning' | 'outdated' | 'offline' | 'error';
+type NoticeKind = 'info' | 'warning' | 'outdated' | 'error';
 
 type NoticeProps = {
   kind: NoticeKind;
@@ -25,7 +24,6 @@ const LOOKS: Record<NoticeKind, { icon: LucideIcon; fill: string; tone: Tone }> 
   info: { icon: Info, fill: colors.tint, tone: 'badge' },
   warning: { icon: TriangleAlert, fill: colors.warningTint, tone: 'warning' },
   outdated: { icon: ClockAlert, fill: colors.warningTint, tone: 'warning' },
-  offline: { icon: WifiOff, fill: colors.warningTint, tone: 'warning' },
   error: { icon: CircleAlert, fill: colors.dangerTint, tone: 'danger' },
 };
 

@@ -28,10 +28,14 @@ export default function OverlayHost({ children }: OverlayHostProps): ReactElemen
   );
   const isCovered = contents.size > 0;
 
-  // Screen readers reach only what is on top.
+  // Screen readers and Android's gesture handlers would otherwise reach what lies under the top layer.
   return (
     <LayersContext value={layers}>
-      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[styles.fill, isCovered && styles.untouchable]}
+      >
         {children}
       </View>
       {/* These two outlive each dialog, so nothing flickers or slips under the keyboard between two in a row. */}

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { ChoiceProps } from './choice';
 import PickerSheet from './PickerSheet';

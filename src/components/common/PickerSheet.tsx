@@ -1,20 +1,17 @@
-import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
-import { colors, radii, sizes, spacing, textStyles } from '../../styles/theme';
 import Button from './Button';
 import type { ChoiceProps } from './choice';
 import Sheet from './Sheet';
+import SystemPicker from './SystemPicker';
 
 type PickerSheetProps<Value> = ChoiceProps<Value> & {
   title: string;
   onClose: () => void;
 };
 
-/** A wheel passes many values on its way, so the choice only counts once it is confirmed. */
-function PickerForm<Value extends string | number>({
+/** On iOS the picker is a tall wheel that passes many values, so it gets a sheet and a Done button. */
+export default function PickerSheet<Value extends string | number>({
   title,
   options,
   value,
@@ -30,47 +27,9 @@ function PickerForm<Value extends string | number>({
   }
 
   return (
-    <>
-      <View style={styles.field}>
-        <Picker
-          testID="picker"
-          accessibilityLabel={title}
-          mode="dropdown"
-          selectedValue={draft}
-          onValueChange={(_, index) => setDraft(available[index].value)}
-          dropdownIconColor={colors.supporting}
-          style={styles.picker}
-          itemStyle={styles.item}
-        >
-          {available.map((option) => (
-            <Picker.Item key={option.value} label={option.label} value={option.value} />
-          ))}
-        </Picker>
-      </View>
+    <Sheet title={title} onClose={onClose} isScrollable={false}>
+      <SystemPicker label={title} options={available} value={draft} onChange={setDraft} />
       <Button label="Done" onPress={handleConfirm} />
-    </>
-  );
-}
-
-/** The system's picker. It needs a sheet because on iOS it is a wheel, 216 points tall. */
-export default function PickerSheet<Value extends string | number>(
-  props: PickerSheetProps<Value>,
-): ReactElement {
-  return (
-    <Sheet title={props.title} onClose={props.onClose} isScrollable={false}>
-      <PickerForm {...props} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.sm, borderRadius: radii.md, backgroundColor: colors.field },
-  picker: {
-    ...textStyles.reading,
-    minHeight: sizes.button,
-    borderWidth: 0,
-    color: colors.text,
-    backgroundColor: colors.transparent,
-  },
-  item: { fontFamily: textStyles.label.fontFamily, color: colors.text },
-});

@@ -17,7 +17,7 @@ export default function ProgressBar({ label, done, total }: ProgressBarProps): R
       aria-valuetext={`${done} of ${total}`}
       style={styles.row}
     >
-      <Text variant="cardTitle" style={styles.count}>{`${done} of ${total}`}</Text>
+      <Text variant="strongLabel" tone="supporting" style={styles.count}>{`${done} of ${total}`}</Text>
       <View style={styles.track}>
         <View style={[styles.fill, { flex: done }]} />
         <View style={{ flex: total - done }} />
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   count: { fontVariant: ['tabular-nums'] },
   track: {
     flex: 1,
-    height: spacing.md,
+    height: spacing.sm,
     flexDirection: 'row',
     borderRadius: radii.pill,
     backgroundColor: colors.divider,

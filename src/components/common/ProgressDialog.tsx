@@ -5,19 +5,14 @@ import { colors } from '../../styles/theme';
 import Button from './Button';
 import Dialog from './Dialog';
 import ProgressBar from './ProgressBar';
-import type { ProgressCardProps } from './ProgressCard';
+import type { ProgressProps } from './ProgressRow';
 
 /** Blocks the app while work goes on. Only its button cancels, so a stray tap cannot. */
-export default function ProgressDialog({
-  title,
-  message,
-  progress,
-  onCancel,
-}: ProgressCardProps): ReactElement {
+export default function ProgressDialog({ title, message, progress, onCancel }: ProgressProps): ReactElement {
   return (
     <Dialog title={title} message={message}>
       {progress ? (
-        <ProgressBar label={title} done={progress.done} total={progress.total} />
+        <ProgressBar label={title} {...progress} />
       ) : (
         <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
       )}

@@ -3,6 +3,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { mainScript } from '../../lib/textDirection';
+import { scriptStyle } from '../../styles/scriptStyle';
 import { spacing } from '../../styles/theme';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -30,7 +32,13 @@ export default function ScreenHeader({
     <View style={styles.header}>
       {leading ?? <IconButton icon={ChevronLeft} label="Back" tone={tone} onPress={navigation.goBack} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="section" tone={tone} numberOfLines={1} style={styles.line}>
+        <Text
+          role="heading"
+          variant="section"
+          tone={tone}
+          numberOfLines={1}
+          style={[styles.line, scriptStyle(mainScript(title), 'section')]}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

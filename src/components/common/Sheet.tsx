@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { mainScript } from '../../lib/textDirection';
+import { scriptStyle } from '../../styles/scriptStyle';
 import { colors, durations, radii, spacing } from '../../styles/theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -44,7 +46,12 @@ export default function Sheet({
         style={[styles.sheet, !isMotionReduced && RISE, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={2}
+            style={[styles.title, scriptStyle(mainScript(title), 'sheetTitle')]}
+          >
             {title}
           </Text>
           <IconButton icon={X} label="Close" tone="supporting" onPress={onClose} />
@@ -60,7 +67,7 @@ export default function Sheet({
         ) : (
           <View style={styles.content}>{children}</View>
         )}
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
       </Animated.View>
     </Overlay>
   );
@@ -79,4 +86,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.xxl, paddingEnd: spacing.md },
   title: { flex: 1, textAlign: 'left' },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
+  footer: { paddingTop: spacing.sm },
 });

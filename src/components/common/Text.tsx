@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, textStyles } from '../../styles/theme';
-import type { TextVariant } from '../../styles/theme';
+import { colors, textStyles, type TextVariant } from '../../styles/theme';
 
 /** The colours that are dark enough, or on a dark ground light enough, to be read. */
 export type Tone =

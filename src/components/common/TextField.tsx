@@ -1,10 +1,16 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { textDirection } from '../../lib/textDirection';
 import { colors, inputText, radii, sizes, spacing, textStyles } from '../../styles/theme';
+import { useImmediateValue } from './hooks/useImmediateValue';
 import Text, { MAX_FONT_SCALE } from './Text';
 
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
@@ -17,16 +23,6 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/**
- * Inside a sheet or dialog, a new `value` arrives one render after the keystroke. TextInput would undo the
- * keystroke in between and lose the cursor, so the field shows what was typed at once.
- */
-function useTypedText(value: string): [string, (text: string) => void] {
-  const [typed, setTyped] = useState({ text: value, over: value });
-  if (typed.over !== value) setTyped({ text: value, over: value });
-  return [typed.text, (text) => setTyped({ text, over: value })];
-}
-
 export default function TextField({
   label,
   value,
@@ -36,14 +32,9 @@ export default function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const [text, setText] = useTypedText(value);
+  const [text, handleChangeText] = useImmediateValue(value, onChangeText);
   const [isFocused, setIsFocused] = useState(false);
   const direction = textDirection(text);
-
-  function handleChangeText(newText: string): void {
-    setText(newText);
-    onChangeText(newText);
-  }
 
   return (
     <View style={[styles.field, style]}>

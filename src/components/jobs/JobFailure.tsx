@@ -34,7 +34,14 @@ export default function JobFailure({
           </Text>
         )}
       </View>
-      <Button label="Retry" isCompact isDisabled={!canRetry} onPress={onRetry} style={styles.retry} />
+      <Button
+        label="Retry"
+        variant="plain"
+        isCompact
+        isDisabled={!canRetry}
+        onPress={onRetry}
+        style={styles.retry}
+      />
       <IconButton icon={X} label="Dismiss" tone="supporting" onPress={onDismiss} />
     </View>
   );
@@ -44,11 +51,10 @@ const styles = StyleSheet.create({
   failure: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radii.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
     backgroundColor: colors.dangerTint,
   },
-  texts: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  retry: { paddingHorizontal: spacing.lg },
+  texts: { flex: 1, paddingHorizontal: spacing.md },
+  retry: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
 });

@@ -1,7 +1,6 @@
 import { shuffleOptions } from '@dogear/contract';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { AskedQuestion } from '../../app/study/askedQuestions';
 import { countMissed, startRound } from '../../app/study/round';

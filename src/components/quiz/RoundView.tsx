@@ -1,7 +1,5 @@
-import { useRef } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ScrollView } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { isRight, outcomesOf } from '../../app/study/round';
 import { radii, spacing } from '../../styles/theme';
@@ -40,7 +38,7 @@ export default function RoundView({
 
   // No further than the options, so that the correct one stays in view on a small phone.
   function handleFeedbackShown(): void {
-    scroll.current?.scrollTo({ y: optionsTop.current });
+    scroll.current?.scrollTo({ y: optionsTop.current - spacing.sm });
   }
 
   const counter = (

@@ -4,8 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../app/core/hooks';
 import { useServices } from '../../app/core/services';
 import { recordAnswer } from '../../app/study/quizzes';
-import { answerTurn, isRight, nextTurn } from '../../app/study/round';
-import type { Answer, Round } from '../../app/study/round';
+import { answerTurn, isRight, nextTurn, type Answer, type Round } from '../../app/study/round';
 import { explain } from '../../lib/errors';
 import { useToast } from '../common/hooks/useToast';
 

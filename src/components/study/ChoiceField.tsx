@@ -1,27 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles/theme';
 import ChipRow from '../common/ChipRow';
 import type { ChoiceProps } from '../common/choice';
-import Text from '../common/Text';
+import Field from './Field';
 
 type ChoiceFieldProps<Value> = ChoiceProps<Value> & { label: string };
 
-/** A row of chips under its label. */
+/** One choice among a few, in a form. */
 export default function ChoiceField<Value extends string | number>(
   props: ChoiceFieldProps<Value>,
 ): ReactElement {
   return (
-    <View style={styles.field}>
-      <Text variant="label" tone="supporting">
-        {props.label}
-      </Text>
+    <Field label={props.label}>
       <ChipRow {...props} />
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-});

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
 import Notice from '../common/Notice';
+import type { Material } from './materials';
 
 type OutdatedNoticeProps = {
-  product: 'summary' | 'translation' | 'quiz';
+  material: Material;
   changedSource?: 'text' | 'summary';
 };
 
 export default function OutdatedNotice({
-  product,
+  material,
   changedSource = 'text',
 }: OutdatedNoticeProps): ReactElement {
   return (
     <Notice
       kind="outdated"
       title="Outdated"
-      message={`The ${changedSource} has changed since this ${product} was made.`}
+      message={`The ${changedSource} has changed since this ${material} was made.`}
     />
   );
 }

@@ -36,8 +36,10 @@ export default function DocumentScreen({ navigation, route }: RouteProps<'Docume
           <View style={styles.tabs}>
             <SegmentedTabs options={TABS} value={tab} onChange={showTab} />
           </View>
-          {tab === 'pages' && <PagesTab document={document} onShowText={() => showTab('text')} />}
-          {tab === 'text' && <TextTab document={document} focusedPageId={pageId} query={query} />}
+          {tab === 'pages' && <PagesTab document={document} />}
+          {tab === 'text' && (
+            <TextTab key={pageId} document={document} focusedPageId={pageId} query={query} />
+          )}
           {tab === 'summary' && <SummaryTab document={document} />}
           {tab === 'translation' && <TranslationTab document={document} />}
           {tab === 'quiz' && <QuizTab document={document} />}

@@ -1,21 +1,14 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useRef, useState } from 'react';
-import type { ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../app/core/hooks';
 import type { Document } from '../../app/documents/records';
-import { quizJob } from '../../app/study/quizJob';
-import type { QuizOrder } from '../../app/study/quizJob';
-import { useStudyText } from '../../app/study/useStudyText';
+import { quizJob, type QuizOrder } from '../../app/study/quizJob';
+import { useIsOutdated } from '../../app/study/useIsOutdated';
 import ScreenBody from '../../components/common/ScreenBody';
 import Text from '../../components/common/Text';
-import JobButton from '../../components/jobs/JobButton';
-import JobStatus from '../../components/jobs/JobStatus';
-import ExtractTextButton from '../../components/study/ExtractTextButton';
-import ExtractTextFirst from '../../components/study/ExtractTextFirst';
+import GenerateAgain from '../../components/study/GenerateAgain';
 import Introduction from '../../components/study/Introduction';
-import NewMaterialButton from '../../components/study/NewMaterialButton';
 import ExamCard from './components/ExamCard';
 import KnownCard from './components/KnownCard';
 import QuizCard from './components/QuizCard';
@@ -34,55 +27,37 @@ const FIRST_ORDER: QuizOrder = {
 export default function QuizTab({ document }: QuizTabProps): ReactElement {
   const { id: documentId, quizzes } = document;
   const dispatch = useAppDispatch();
-  const { fullText, hasEnoughText, isOutdated } = useStudyText(documentId);
+  const isOutdated = useIsOutdated(documentId);
   const [order, setOrder] = useState(FIRST_ORDER);
-  const scroll = useRef<ScrollView>(null);
-
-  const job = { job: quizJob, documentId };
-  const status = <JobStatus {...job} activity="Building the quiz" />;
-  const fields = (
-    <QuizFields
-      document={document}
-      fullText={fullText}
-      order={order}
-      onChange={(change) => setOrder({ ...order, ...change })}
-    />
-  );
 
   function handleGenerate(): boolean {
     void dispatch(quizJob.start(documentId, order));
-    scroll.current?.scrollTo({ y: 0, animated: false });
     return true;
   }
 
-  if (quizzes.length === 0 && !hasEnoughText) {
-    return <ExtractTextFirst documentId={documentId} product="quiz" />;
-  }
+  const fields = (
+    <QuizFields document={document} order={order} onChange={(change) => setOrder({ ...order, ...change })} />
+  );
 
   if (quizzes.length === 0) {
     return (
-      <ScreenBody
-        scrollRef={scroll}
-        footer={<JobButton {...job} label="Generate" onPress={handleGenerate} />}
+      <Introduction
+        document={document}
+        material="quiz"
+        icon={ListChecks}
+        title="Test yourself"
+        message="Every answer is backed by a quote from your notes."
+        onGenerate={handleGenerate}
       >
-        {status}
-        <Introduction
-          icon={ListChecks}
-          title="Test yourself"
-          message="Every answer is backed by a quote from your notes."
-        >
-          {fields}
-        </Introduction>
-      </ScreenBody>
+        {fields}
+      </Introduction>
     );
   }
 
-  const footer = hasEnoughText ? (
-    <NewMaterialButton {...job} label="New quiz" onGenerate={handleGenerate}>
+  const footer = (
+    <GenerateAgain document={document} material="quiz" label="New quiz" onGenerate={handleGenerate}>
       {fields}
-    </NewMaterialButton>
-  ) : (
-    <ExtractTextButton documentId={documentId} />
+    </GenerateAgain>
   );
   const [newestCard, ...earlierCards] = quizzes
     .map((quiz) => (
@@ -91,8 +66,8 @@ export default function QuizTab({ document }: QuizTabProps): ReactElement {
     .reverse();
 
   return (
-    <ScreenBody scrollRef={scroll} footer={footer}>
-      {status}
+    // The key brings a new quiz, which is at the top, into view.
+    <ScreenBody key={newestCard.key} footer={footer}>
       {newestCard}
       <KnownCard document={document} />
       <ExamCard document={document} />

@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 
 import { MAX_ROUND_QUESTIONS } from '../../app/review/dueQuestions';
 import { useDueCount } from '../../app/review/useDueCount';
+import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import ErrorState from '../../components/common/ErrorState';
 import Loading from '../../components/common/Loading';
 import Screen from '../../components/common/Screen';
 import Drill from '../../components/quiz/Drill';
+import type { RouteProps } from '../../navigation/routes';
 import { useDueRound } from './hooks/useDueRound';
 
-export default function ReviewScreen(): ReactElement {
+export default function ReviewScreen({ navigation }: RouteProps<'Review'>): ReactElement {
   const [round, gatherAgain] = useDueRound();
   const dueCount = useDueCount();
 
@@ -35,7 +37,9 @@ export default function ReviewScreen(): ReactElement {
           icon={CircleCheckBig}
           title="Nothing to review"
           message="Questions that you answer in a quiz come back here when they are due."
-        />
+        >
+          <Button label="Done" onPress={navigation.goBack} />
+        </EmptyState>
       )}
     </Screen>
   );

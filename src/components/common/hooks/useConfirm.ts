@@ -1,5 +1,4 @@
-import { ConfirmContext } from '../InterfaceHost';
-import type { Confirm } from '../InterfaceHost';
+import { ConfirmContext, type Confirm } from '../InterfaceHost';
 import { useProvided } from './useProvided';
 
 /** Asks the user a question in a dialog, and resolves to whether they agreed. */

@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import type { Question } from '../ConfirmDialog';

@@ -1,5 +1,4 @@
-import { useContext } from 'react';
-import type { Context } from 'react';
+import { useContext, type Context } from 'react';
 
 /** The value of a context that has no sensible default. */
 export function useProvided<Value>(context: Context<Value | null>): Value {

@@ -1,5 +1,4 @@
-import { ToastContext } from '../ToastHost';
-import type { ShowToast } from '../ToastHost';
+import { ToastContext, type ShowToast } from '../ToastHost';
 import { useProvided } from './useProvided';
 
 export function useToast(): ShowToast {

@@ -47,7 +47,7 @@ export default function ShotTray({ shots, isFull, isCameraReady }: ShotTrayProps
   return (
     <View style={styles.tray}>
       {isFull && (
-        <View style={styles.gutters}>
+        <View style={[styles.notice, styles.gutters]}>
           <Notice
             kind="warning"
             message={shots.length < MAX_SHOTS ? FULL_DOCUMENT_MESSAGE : FULL_TRAY_MESSAGE}
@@ -95,6 +95,7 @@ export default function ShotTray({ shots, isFull, isCameraReady }: ShotTrayProps
 const styles = StyleSheet.create({
   tray: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   gutters: { paddingHorizontal: spacing.gutter },
+  notice: { paddingTop: spacing.sm },
   // As tall as a row of shots, so that the first shot does not move the viewfinder.
   hint: { minHeight: TRAY_SHOT_HEIGHT, justifyContent: 'center' },
 });

@@ -1,13 +1,16 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../app/core/hooks';
 import { movePage } from '../../../app/documents/organise';
 import type { Document, Page } from '../../../app/documents/records';
+import { hasWords } from '../../../app/text/textRecords';
 import ActionSheet from '../../../components/common/ActionSheet';
 import { useToast } from '../../../components/common/hooks/useToast';
 import PromptDialog from '../../../components/common/PromptDialog';
 import { usePageActions } from '../../../components/documents/usePageActions';
+import { useAppNavigation } from '../../../navigation/routes';
 import { indexOfTypedPosition } from '../logic/typedPosition';
 
 type PageMenuProps = {
@@ -19,6 +22,7 @@ type PageMenuProps = {
 
 export default function PageMenu({ document, page, onClose }: PageMenuProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const showToast = useToast();
   const { editAction, deleteAction } = usePageActions(document);
   const [moved, setMoved] = useState<Page | null>(null);
@@ -38,6 +42,12 @@ export default function PageMenu({ document, page, onClose }: PageMenuProps): Re
           title={`Page ${numberOf(page)}`}
           actions={[
             editAction(page),
+            hasWords(document.texts[page.id]) && {
+              label: 'View text',
+              icon: FileText,
+              onPress: () =>
+                navigation.popTo('Document', { documentId: document.id, tab: 'text', pageId: page.id }),
+            },
             pageCount > 1 && { label: 'Move to', icon: ArrowUpDown, onPress: () => setMoved(page) },
             deleteAction(page),
           ]}

@@ -1,37 +1,47 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 
 import { selectIsOnline } from '../../../app/core/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../../app/core/hooks';
+import type { Document } from '../../../app/documents/records';
 import { extractText } from '../../../app/text/extractText';
+import { unreadPages } from '../../../app/text/pageStates';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import ConnectionNotice from '../../../components/jobs/ConnectionNotice';
 import { useAppNavigation } from '../../../navigation/routes';
 
-type PagesFooterProps = { documentId: string; onShowText: () => void };
+type PagesFooterProps = { document: Document };
 
-export default function PagesFooter({ documentId, onShowText }: PagesFooterProps): ReactElement {
+export default function PagesFooter({ document }: PagesFooterProps): ReactElement {
+  const documentId = document.id;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useAppSelector(selectIsOnline);
+  const isAllRead = unreadPages(document).length === 0;
+  const showText = (): void => navigation.popTo('Document', { documentId, tab: 'text' });
 
   function handleExtractText(): void {
     // The Text tab shows the job's progress, and its failure.
     void dispatch(extractText(documentId));
-    onShowText();
+    showText();
   }
 
   return (
     <>
-      <ConnectionNotice />
+      {!isAllRead && <ConnectionNotice />}
       <ButtonRow>
         <Button
           label="Convert to PDF"
           variant="secondary"
           onPress={() => navigation.navigate('ExportResult', { documentId, request: { kind: 'pdf' } })}
         />
-        <Button label="Extract text" icon={ScanText} isDisabled={!isOnline} onPress={handleExtractText} />
+        {isAllRead ? (
+          <Button label="View text" icon={FileText} onPress={showText} />
+        ) : (
+          <Button label="Extract text" icon={ScanText} isDisabled={!isOnline} onPress={handleExtractText} />
+        )}
       </ButtonRow>
     </>
   );

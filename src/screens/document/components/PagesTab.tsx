@@ -19,9 +19,9 @@ import { spacing } from '../../../styles/theme';
 import PageGrid from './PageGrid';
 import PagesFooter from './PagesFooter';
 
-type PagesTabProps = { document: Document; onShowText: () => void };
+type PagesTabProps = { document: Document };
 
-export default function PagesTab({ document, onShowText }: PagesTabProps): ReactElement {
+export default function PagesTab({ document }: PagesTabProps): ReactElement {
   const showToast = useToast();
   const imports = useImports(document.id, () => showToast('Added at the end of the document'));
   const sources = usePageSources(document.id, imports);
@@ -42,10 +42,7 @@ export default function PagesTab({ document, onShowText }: PagesTabProps): React
           </EmptyState>
         </ScreenBody>
       ) : (
-        <ScreenBody
-          isScrollable={false}
-          footer={<PagesFooter documentId={document.id} onShowText={onShowText} />}
-        >
+        <ScreenBody isScrollable={false} footer={<PagesFooter document={document} />}>
           <PageGrid
             document={document}
             header={

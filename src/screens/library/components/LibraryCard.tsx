@@ -3,6 +3,7 @@ import File from 'lucide-react-native/icons/file';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppSelector } from '../../../app/core/hooks';
 import { useServices } from '../../../app/core/services';
 import type { DocumentCard } from '../../../app/documents/cards';
 import type { TextMatch } from '../../../app/search/searchTexts';
@@ -31,7 +32,8 @@ const COVER_SIZE = { width: 72, height: 96 };
 export default function LibraryCard({ card, textMatch, onOpen, onOpenMenu }: LibraryCardProps): ReactElement {
   const { system } = useServices();
   const snippet = useSnippet(textMatch);
-  const badges = card.isDamaged ? ['Needs repair'] : badgesOf(card);
+  const jobs = useAppSelector((state) => state.jobs);
+  const badges = badgesOf(card, jobs);
   const pages = textMatch ? describeMatch(textMatch) : countOf(card.pageCount, 'page');
   const day = card.isDamaged ? '' : describeDay(new Date(card.updatedAt), system.now());
 
@@ -44,7 +46,7 @@ export default function LibraryCard({ card, textMatch, onOpen, onOpenMenu }: Lib
     <View>
       <Touchable
         aria-label={card.title}
-        aria-valuetext={[pages, day, snippet?.text ?? badges].flat().join(', ')}
+        aria-valuetext={[pages, day, snippet?.text ?? badges.map(({ label }) => label)].flat().join(', ')}
         onPress={() => onOpen(snippet?.pageId)}
         onLongPress={handleLongPress}
       >
@@ -76,8 +78,8 @@ export default function LibraryCard({ card, textMatch, onOpen, onOpenMenu }: Lib
               />
             ) : (
               <View style={styles.badges}>
-                {badges.map((label) => (
-                  <Badge key={label} label={label} kind={card.isDamaged ? 'danger' : 'info'} />
+                {badges.map((badge) => (
+                  <Badge key={badge.label} {...badge} />
                 ))}
               </View>
             )}

@@ -2,19 +2,15 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../components/common/Card';
 import ChipRow from '../../../components/common/ChipRow';
 import Text from '../../../components/common/Text';
 import { colors, sizes, spacing } from '../../../styles/theme';
 import type { SortOrder } from '../logic/sortCards';
-import SearchField from './SearchField';
 
 type ListControlsProps = {
-  query: string;
   order: SortOrder;
   /** How much the list holds, such as "3 documents". */
   status: string;
-  onQueryChange: (query: string) => void;
   onOrderChange: (order: SortOrder) => void;
 };
 
@@ -23,31 +19,21 @@ const ORDERS = [
   { value: 'title', label: 'Title' },
 ] as const;
 
-export default function ListControls({
-  query,
-  order,
-  status,
-  onQueryChange,
-  onOrderChange,
-}: ListControlsProps): ReactElement {
+export default function ListControls({ order, status, onOrderChange }: ListControlsProps): ReactElement {
   return (
-    <Card isRaised style={styles.card}>
-      <SearchField query={query} onChange={onQueryChange} />
+    <View style={styles.row}>
+      <Text variant="label" tone="supporting" style={styles.status}>
+        {status}
+      </Text>
       <View style={styles.row}>
-        <Text variant="label" tone="supporting" style={styles.status}>
-          {status}
-        </Text>
-        <View style={styles.row}>
-          <ArrowUpDown size={sizes.smallIcon} color={colors.muted} />
-          <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
-        </View>
+        <ArrowUpDown size={sizes.smallIcon} color={colors.muted} />
+        <ChipRow label="Sort by" options={ORDERS} value={order} onChange={onOrderChange} />
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   status: { flexGrow: 1, paddingStart: spacing.xs },
 });

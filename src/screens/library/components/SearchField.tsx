@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import IconButton from '../../../components/common/IconButton';
 import { MAX_FONT_SCALE } from '../../../components/common/Text';
-import { colors, inputText, radii, sizes, spacing } from '../../../styles/theme';
+import { colors, inputText, radii, shadows, sizes, spacing } from '../../../styles/theme';
 
 type SearchFieldProps = { query: string; onChange: (query: string) => void };
 
@@ -36,11 +36,14 @@ export default function SearchField({ query, onChange }: SearchFieldProps): Reac
 
 const styles = StyleSheet.create({
   field: {
+    ...shadows.raised,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.field,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingStart: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
   },
-  input: { ...inputText, flex: 1, minWidth: 0, minHeight: sizes.target, padding: spacing.sm },
+  input: { ...inputText, flex: 1, minWidth: 0, minHeight: sizes.target, padding: spacing.md },
 });

@@ -1,17 +1,27 @@
 import type { DocumentCard } from '../../../app/documents/cards';
+import { isActive, type Job } from '../../../app/jobs/jobsSlice';
 import type { PageMatch } from '../../../app/search/query';
+import type { BadgeProps } from '../../../components/common/Badge';
 import { dayOf, daysBetween } from '../../../lib/calendarDays';
 import { formatDay } from '../../../lib/formatDates';
 
 const BADGES = [
-  { label: 'Text', field: 'hasText' },
-  { label: 'Summary', field: 'hasSummary' },
-  { label: 'Translation', field: 'hasTranslation' },
-  { label: 'Quiz', field: 'hasQuiz' },
+  { label: 'Text', field: 'hasText', jobKind: 'ocr' },
+  { label: 'Summary', field: 'hasSummary', jobKind: 'summary' },
+  { label: 'Translation', field: 'hasTranslation', jobKind: 'translate' },
+  { label: 'Quiz', field: 'hasQuiz', jobKind: 'quiz' },
 ] as const;
 
-export function badgesOf(card: DocumentCard): string[] {
-  return BADGES.filter(({ field }) => card[field]).map(({ label }) => label);
+/** What a document has, and how the jobs stand that the user has left running. */
+export function badgesOf(card: DocumentCard, jobs: Job[]): BadgeProps[] {
+  if (card.isDamaged) return [{ label: 'Needs repair', kind: 'danger' }];
+
+  return BADGES.flatMap(({ label, field, jobKind }): BadgeProps[] => {
+    const job = jobs.find(({ documentId, kind }) => documentId === card.id && kind === jobKind);
+    if (isActive(job)) return [{ label: `${label} on its way`, kind: 'neutral' }];
+    if (job?.status === 'failed') return [{ label: `${label} failed`, kind: 'danger' }];
+    return card[field] ? [{ label }] : [];
+  });
 }
 
 /** "Page 4", or "Page 4 and 2 more". */

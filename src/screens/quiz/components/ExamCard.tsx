@@ -1,7 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../../app/core/hooks';
@@ -47,7 +46,7 @@ export default function ExamCard({ document: { id, exam } }: ExamCardProps): Rea
         {exam ? (
           <Row {...row} description={`${timeUntilExam(exam, now)} · ${formatDay(startOfDay(exam.day))}`} />
         ) : (
-          <SettingsRow {...row} description="Review everything in time." />
+          <SettingsRow {...row} description="Review it all before the day" />
         )}
       </View>
       {exam && (

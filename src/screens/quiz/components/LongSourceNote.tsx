@@ -5,7 +5,7 @@ import { excerptOf } from '../../../app/study/quizExcerpt';
 import type { QuizOrder } from '../../../app/study/quizJob';
 import type { FullText } from '../../../app/text/fullText';
 import Notice from '../../../components/common/Notice';
-import PickerRow from '../../../components/common/PickerRow';
+import PickerField from '../../../components/study/PickerField';
 import { describePages } from '../logic/quizLabels';
 
 type LongSourceNoteProps = {
@@ -32,7 +32,7 @@ export default function LongSourceNote({
     .map(({ pageId, pageNumber }) => ({ value: pageId, label: `Page ${pageNumber}` }));
   return (
     <>
-      <PickerRow
+      <PickerField
         label="Start from"
         options={firstPages}
         value={order.firstPageId ?? firstPages[0].value}

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../app/core/hooks';
 import type { AskedQuestion } from '../../../app/study/askedQuestions';

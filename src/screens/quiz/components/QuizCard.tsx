@@ -37,7 +37,7 @@ export default function QuizCard({ documentId, quiz, isOutdated }: QuizCardProps
           onDelete={() => dispatch(deleteQuiz(address))}
         />
       </CardHeading>
-      {isOutdated && <OutdatedNotice product="quiz" />}
+      {isOutdated && <OutdatedNotice material="quiz" />}
       {quiz.questions.length > 0 && (
         <>
           <Button

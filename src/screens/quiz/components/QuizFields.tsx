@@ -1,10 +1,11 @@
 import { fewestQuestionsFor, QUESTION_COUNTS, questionTypeSchema } from '@dogear/contract';
 import type { ReactElement } from 'react';
 
+import { useAppSelector } from '../../../app/core/hooks';
 import type { Document } from '../../../app/documents/records';
 import type { QuizOrder } from '../../../app/study/quizJob';
 import { generatedSource } from '../../../app/study/sources';
-import type { FullText } from '../../../app/text/fullText';
+import { selectFullText } from '../../../app/text/fullText';
 import Notice from '../../../components/common/Notice';
 import ChoiceField from '../../../components/study/ChoiceField';
 import { languageName } from '../../../lib/languageNames';
@@ -13,7 +14,6 @@ import LongSourceNote from './LongSourceNote';
 
 type QuizFieldsProps = {
   document: Document;
-  fullText: FullText;
   order: QuizOrder;
   onChange: (change: Partial<QuizOrder>) => void;
 };
@@ -21,8 +21,9 @@ type QuizFieldsProps = {
 const COUNT_CHOICES = QUESTION_COUNTS.map((value) => ({ value, label: String(value) }));
 const TYPE_CHOICES = questionTypeSchema.options.map((value) => ({ value, label: TYPE_NAMES[value] }));
 
-export default function QuizFields({ document, fullText, order, onChange }: QuizFieldsProps): ReactElement {
+export default function QuizFields({ document, order, onChange }: QuizFieldsProps): ReactElement {
   const { summary, translations } = document;
+  const fullText = useAppSelector((state) => selectFullText(state, document.id));
   const source = generatedSource(document, order.sourceKind, order.language) ?? fullText;
   const isShort = fewestQuestionsFor({ text: source.text, count: order.count }) < order.count;
 

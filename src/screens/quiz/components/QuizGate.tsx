@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { questionsToAsk } from '../../../app/study/askedQuestions';
-import type { AskedQuestion } from '../../../app/study/askedQuestions';
+import { questionsToAsk, type AskedQuestion } from '../../../app/study/askedQuestions';
 import type { Quiz } from '../../../app/study/studyRecords';
 import DocumentGate from '../../../components/documents/DocumentGate';
 import DeletedQuiz from './DeletedQuiz';

@@ -3,11 +3,9 @@ import { z } from 'zod';
 
 import { useAppDispatch } from '../../../app/core/hooks';
 import type { AskedQuestion } from '../../../app/study/askedQuestions';
-import { correctionSchema } from '../../../app/study/correction';
-import type { Correction } from '../../../app/study/correction';
+import { correctionSchema, type Correction } from '../../../app/study/correction';
 import { correctQuestion } from '../../../app/study/quizzes';
-import { useAction } from '../../../components/common/hooks/useAction';
-import type { Action } from '../../../components/common/hooks/useAction';
+import { useAction, type Action } from '../../../components/common/hooks/useAction';
 import { useConfirm } from '../../../components/common/hooks/useConfirm';
 import { DISCARD_QUESTION } from '../../../components/common/hooks/useLeaveGuard';
 

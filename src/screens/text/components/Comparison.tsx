@@ -1,5 +1,4 @@
-import { memo } from 'react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ReadingText from '../../../components/common/ReadingText';
@@ -14,29 +13,31 @@ const MIN_VERSION_WIDTH = 260;
 
 /** Each changed passage next to its original, with the changed words marked. */
 function Comparison({ original, improved }: ComparisonProps): ReactElement {
+  const changed = markChanges(original, improved).filter(
+    (passage) => passage.original.text !== passage.improved.text,
+  );
+
   return (
     <>
-      {original.trim() === improved.trim() && <Text tone="supporting">The AI found nothing to mend.</Text>}
-      {markChanges(original, improved).map((passage, index) =>
-        passage.original.text === passage.improved.text ? (
-          <ReadingText key={index} text={passage.improved.text} />
-        ) : (
-          <View key={index} style={styles.passage}>
-            <View style={[styles.version, styles.original]}>
-              <Text variant="caption" tone="supporting">
-                Original
-              </Text>
-              <ReadingText {...passage.original} variant="body" tone="supporting" markColor={colors.wrong} />
-            </View>
-            <View style={styles.version}>
-              <Text variant="caption" tone="success">
-                Improved
-              </Text>
-              <ReadingText {...passage.improved} markColor={colors.right} />
-            </View>
+      {changed.map((passage, index) => (
+        <View key={index} style={styles.passage}>
+          <View style={[styles.version, styles.original]}>
+            <Text variant="caption" tone="supporting">
+              Original
+            </Text>
+            <ReadingText {...passage.original} variant="body" tone="supporting" markColor={colors.wrong} />
           </View>
-        ),
-      )}
+          <View style={styles.version}>
+            <Text variant="caption" tone="success">
+              Improved
+            </Text>
+            <ReadingText {...passage.improved} markColor={colors.right} />
+          </View>
+        </View>
+      ))}
+      <Text tone="muted">
+        {changed.length > 0 ? 'Nothing else on this page changes.' : 'Only the line breaks change.'}
+      </Text>
     </>
   );
 }

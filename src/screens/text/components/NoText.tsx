@@ -5,27 +5,26 @@ import type { Document } from '../../../app/documents/records';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
 import ScreenBody from '../../../components/common/ScreenBody';
-import ExtractTextButton from '../../../components/study/ExtractTextButton';
+import ExtractionStatus from '../../../components/text/ExtractionStatus';
+import ExtractTextButton from '../../../components/text/ExtractTextButton';
 import { useAppNavigation } from '../../../navigation/routes';
-import TextJobs from './TextJobs';
 
 type NoTextProps = { document: Document };
 
-export default function NoText({ document: { id: documentId, pages } }: NoTextProps): ReactElement {
+export default function NoText({ document }: NoTextProps): ReactElement {
+  const { id: documentId, pages } = document;
   const navigation = useAppNavigation();
-
-  if (pages.length === 0) {
-    return (
-      <ScreenBody>
-        <EmptyState icon={ScanText} title="No text yet" message="Add a page, then extract its text here." />
-      </ScreenBody>
-    );
-  }
+  const footer = (
+    <ExtractionStatus documentId={documentId}>
+      <ExtractTextButton document={document} />
+    </ExtractionStatus>
+  );
 
   return (
-    <>
-      <TextJobs documentId={documentId} />
-      <ScreenBody footer={<ExtractTextButton documentId={documentId} />}>
+    <ScreenBody footer={footer}>
+      {pages.length === 0 ? (
+        <EmptyState icon={ScanText} title="No text yet" message="Add a page, then extract its text here." />
+      ) : (
         <EmptyState
           icon={ScanText}
           title="No text yet"
@@ -38,7 +37,7 @@ export default function NoText({ document: { id: documentId, pages } }: NoTextPr
             onPress={() => navigation.navigate('TextEditor', { documentId, pageId: pages[0].id })}
           />
         </EmptyState>
-      </ScreenBody>
-    </>
+      )}
+    </ScreenBody>
   );
 }

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../app/core/hooks';
 import type { Document, Page } from '../../../app/documents/records';

@@ -1,7 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../app/core/hooks';
@@ -27,6 +26,7 @@ type PageCardProps = {
   page: Page;
   pageNumber: number;
   marks?: TextRange[];
+  onFirstMarkLayout: (top: number) => void;
   /** Whether a proposal gets its own Accept and Discard, because the pinned ones also cover other pages. */
   hasOwnButtons: boolean;
 };
@@ -36,6 +36,7 @@ export default function PageCard({
   page,
   pageNumber,
   marks,
+  onFirstMarkLayout,
   hasOwnButtons,
 }: PageCardProps): ReactElement {
   const navigation = useAppNavigation();
@@ -62,7 +63,7 @@ export default function PageCard({
         )}
         <IconButton
           icon={Ellipsis}
-          label={`More for page ${pageNumber}`}
+          label={`Options for page ${pageNumber}`}
           tone="supporting"
           onPress={() => setMenuPageId(page.id)}
         />
@@ -74,7 +75,9 @@ export default function PageCard({
       {hasProposal(text) && hasOwnButtons && (
         <ProposalButtons documentId={document.id} pages={[page]} pageNumber={pageNumber} />
       )}
-      {!hasProposal(text) && hasWords(text) && <ReadingText text={shownText(text)} marks={marks} />}
+      {!hasProposal(text) && hasWords(text) && (
+        <ReadingText text={shownText(text)} marks={marks} onFirstMarkLayout={onFirstMarkLayout} />
+      )}
       {status === 'done' && !hasWords(text) && <Text tone="supporting">No text on this page.</Text>}
 
       {menuPageId === page.id && (
@@ -95,7 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginVertical: -spacing.sm,
-    marginRight: -spacing.sm,
+    marginEnd: -spacing.sm,
   },
   name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

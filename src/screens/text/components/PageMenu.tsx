@@ -6,11 +6,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { selectIsOnline } from '../../../app/core/connectionSlice';
-import { useAppDispatch, useAppSelector } from '../../../app/core/hooks';
+import { useAppSelector } from '../../../app/core/hooks';
 import type { Document, Page } from '../../../app/documents/records';
 import { NEEDS_CONNECTION } from '../../../app/jobs/defineJob';
 import { extractionJob } from '../../../app/text/extractText';
-import { improvementJob, improvePages } from '../../../app/text/improveText';
+import { improvementJob } from '../../../app/text/improveText';
 import { isRead } from '../../../app/text/pageStates';
 import { hasProposal, hasWords, shownText } from '../../../app/text/textRecords';
 import ActionSheet from '../../../components/common/ActionSheet';
@@ -18,14 +18,15 @@ import { useCopy } from '../../../components/common/hooks/useCopy';
 import { useCanStart } from '../../../components/jobs/useCanStart';
 import { useReExtract } from '../../../components/text/useReExtract';
 import { useAppNavigation } from '../../../navigation/routes';
+import { useImprove } from '../hooks/useImprove';
 
 type PageMenuProps = { document: Document; page: Page; pageNumber: number; onClose: () => void };
 
 export default function PageMenu({ document, page, pageNumber, onClose }: PageMenuProps): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const copy = useCopy();
   const reExtract = useReExtract(document);
+  const improve = useImprove(document);
   const canExtract = useCanStart(extractionJob, document.id);
   const canImprove = useCanStart(improvementJob, document.id);
   const offlineNote = useAppSelector(selectIsOnline) ? undefined : NEEDS_CONNECTION;
@@ -44,7 +45,7 @@ export default function PageMenu({ document, page, pageNumber, onClose }: PageMe
       description: offlineNote,
       icon: Sparkles,
       isDisabled: !canImprove,
-      onPress: () => void dispatch(improvePages(document, [page])),
+      onPress: () => void improve([page]),
     },
     {
       label: isRead(text) ? 'Re-extract' : 'Extract text',
@@ -55,7 +56,7 @@ export default function PageMenu({ document, page, pageNumber, onClose }: PageMe
     },
     page.kind === 'pdf' && {
       label: 'Read as a picture',
-      description: offlineNote ?? 'For a PDF whose own text comes out wrong',
+      description: offlineNote ?? 'If its text came out wrong',
       icon: ScanText,
       isDisabled: !canExtract,
       onPress: () => void reExtract([page], { forceOcr: true }),

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppDispatch } from '../../../app/core/hooks';

@@ -4,8 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { hasProposal } from '../../../app/text/textRecords';
-import type { PageText } from '../../../app/text/textRecords';
+import { hasProposal, isImproved, type PageText } from '../../../app/text/textRecords';
 import type { TextStatus } from '../../../app/text/textStatus';
 import Badge from '../../../components/common/Badge';
 
@@ -17,6 +16,6 @@ export default function StatusBadge({ status, text }: StatusBadgeProps): ReactEl
   if (status === 'none') return <Badge label="Not read" kind="neutral" />;
   if (hasProposal(text)) return <Badge label="To check" kind="warning" icon={Sparkles} />;
   if (text?.isEdited) return <Badge label="Edited" />;
-  if (text?.improvedText) return <Badge label="Improved" icon={Sparkles} />;
+  if (text && isImproved(text)) return <Badge label="Improved" icon={Sparkles} />;
   return <Badge label="Done" kind="success" icon={Check} />;
 }

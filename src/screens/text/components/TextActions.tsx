@@ -1,23 +1,22 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { useAppDispatch } from '../../../app/core/hooks';
+import { selectIsOnline } from '../../../app/core/connectionSlice';
+import { useAppSelector } from '../../../app/core/hooks';
 import type { Document } from '../../../app/documents/records';
-import { extractionJob } from '../../../app/text/extractText';
-import { improvablePages, improvementJob, improvePages } from '../../../app/text/improveText';
+import { improvablePages } from '../../../app/text/improveText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import ConnectionNotice from '../../../components/jobs/ConnectionNotice';
-import { useCanStart } from '../../../components/jobs/useCanStart';
 import { useReExtract } from '../../../components/text/useReExtract';
+import { useImprove } from '../hooks/useImprove';
 
 type TextActionsProps = { document: Document };
 
 export default function TextActions({ document }: TextActionsProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
   const reExtract = useReExtract(document);
-  const canExtract = useCanStart(extractionJob, document.id);
-  const canImprove = useCanStart(improvementJob, document.id);
+  const improve = useImprove(document);
   const improvable = improvablePages(document);
 
   return (
@@ -27,14 +26,14 @@ export default function TextActions({ document }: TextActionsProps): ReactElemen
         <Button
           label="Re-extract"
           variant="secondary"
-          isDisabled={!canExtract}
+          isDisabled={!isOnline}
           onPress={() => void reExtract(document.pages)}
         />
         <Button
           label="Improve with AI"
           icon={Sparkles}
-          isDisabled={!canImprove || improvable.length === 0}
-          onPress={() => void dispatch(improvePages(document, improvable))}
+          isDisabled={!isOnline || improvable.length === 0}
+          onPress={() => void improve(improvable)}
         />
       </ButtonRow>
     </>

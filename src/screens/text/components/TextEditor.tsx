@@ -1,6 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '../../../app/core/hooks';

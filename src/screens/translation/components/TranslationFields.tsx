@@ -1,9 +1,9 @@
 import { MAX_LANGUAGE_CHARACTERS } from '@dogear/contract';
 import type { ReactElement } from 'react';
 
-import PickerRow from '../../../components/common/PickerRow';
 import TextField from '../../../components/common/TextField';
 import ChoiceField from '../../../components/study/ChoiceField';
+import PickerField from '../../../components/study/PickerField';
 import type { TranslationForm } from '../hooks/useTranslationForm';
 
 type TranslationFieldsProps = { form: TranslationForm };
@@ -12,7 +12,7 @@ export default function TranslationFields({ form }: TranslationFieldsProps): Rea
   return (
     <>
       <ChoiceField label="Source" {...form.source} />
-      <PickerRow label="Language" {...form.pickedLanguage} />
+      <PickerField label="Translate into" {...form.pickedLanguage} />
       <TextField
         label="Or another language"
         placeholder="Such as Italian or Wolof"

@@ -1,7 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Translation } from '../../../app/study/studyRecords';
@@ -13,7 +11,6 @@ import TranslationHeading from './TranslationHeading';
 
 type TranslationReaderProps = {
   translation: Translation;
-  listRef: Ref<FlashListRef<string>>;
   /** What scrolls above the translation. */
   children: ReactNode;
 };
@@ -22,15 +19,10 @@ type TranslationReaderProps = {
 const PASSAGE_CHARACTERS = 3000;
 
 /** A list of passages, because a book's translation is far too long to lay out at once. */
-export default function TranslationReader({
-  translation,
-  listRef,
-  children,
-}: TranslationReaderProps): ReactElement {
+export default function TranslationReader({ translation, children }: TranslationReaderProps): ReactElement {
   const passages = useMemo(() => chunkText(translation.text, PASSAGE_CHARACTERS), [translation.text]);
   return (
     <FlashList
-      ref={listRef}
       data={passages}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

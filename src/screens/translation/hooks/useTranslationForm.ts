@@ -12,7 +12,7 @@ import { isSameLanguage, languageChoices, languageName, toLanguage } from '../..
 
 export type TranslationForm = {
   source: ChoiceProps<Translation['sourceKind']>;
-  pickedLanguage: ChoiceProps<string>;
+  pickedLanguage: ChoiceProps<string> & { value: string };
   /** Takes the place of the picked language. */
   typedLanguage: { value: string; onChangeText: (text: string) => void };
   /** Says whether the translation was started. */
@@ -27,8 +27,9 @@ export function useTranslationForm({ id, summary, translations }: Document): Tra
   const [sourceKind, setSourceKind] = useState<Translation['sourceKind']>('text');
   const [picked, setPicked] = useState(defaultLanguage);
   const [typed, setTyped] = useState('');
+  const language = toLanguage(typed) || picked;
 
-  async function mayReplace(language: string): Promise<boolean> {
+  async function mayReplace(): Promise<boolean> {
     const saved = translations.find((translation) => isSameLanguage(translation.language, language));
     if (!saved) return true;
     return confirm({
@@ -39,15 +40,14 @@ export function useTranslationForm({ id, summary, translations }: Document): Tra
   }
 
   async function generate(): Promise<boolean> {
-    const language = toLanguage(typed) || picked;
-    if (!(await mayReplace(language))) return false;
+    if (!(await mayReplace())) return false;
     void dispatch(translationJob.start(id, { sourceKind, language }));
     handlePick(language);
     return true;
   }
 
-  function handlePick(language: string): void {
-    setPicked(language);
+  function handlePick(chosen: string): void {
+    setPicked(chosen);
     setTyped('');
   }
 
@@ -64,10 +64,10 @@ export function useTranslationForm({ id, summary, translations }: Document): Tra
       options: languageChoices(
         deviceLanguage,
         defaultLanguage,
-        ...translations.map(({ language }) => language),
-        picked,
+        ...translations.map((saved) => saved.language),
+        language,
       ),
-      value: typed.trim() === '' ? picked : null,
+      value: language,
       onChange: handlePick,
     },
     typedLanguage: { value: typed, onChangeText: setTyped },
