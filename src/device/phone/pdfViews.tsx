@@ -1,18 +1,23 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Pdf, { type PdfProps } from 'react-native-pdf';
-import { PdfView } from 'react-native-pdf-light';
+import { PdfUtil, PdfView } from 'react-native-pdf-light';
 
+import type { Size } from '../../lib/geometry';
 import type { PdfPageProps, PdfViewerProps, PdfViews } from '../pdfViews';
 
 const MAX_SCALE = 5;
 const LEAST_ZOOMED_SCALE = 1.05;
 
+/** It cuts off "file://" and takes the rest for a path, without decoding it. */
+function forPdfLight(uri: string): string {
+  return decodeURIComponent(uri);
+}
+
 function Thumbnail({ uri, pageNumber, onShown, onFailure }: PdfPageProps): ReactElement {
   return (
     <PdfView
-      // It cuts off "file://" and takes the rest for a path, without decoding it.
-      source={decodeURIComponent(uri)}
+      source={forPdfLight(uri)}
       page={pageNumber - 1}
       resizeMode="contain"
       style={styles.fill}
@@ -70,6 +75,7 @@ function AndroidViewer({ onZoomChange, ...page }: PdfViewerProps): ReactElement 
 
 /** Only `singlePage` hides the neighbouring pages. It takes no touches, so a scroll view does the zooming. */
 function IosViewer({ onZoomChange, ...page }: PdfViewerProps): ReactElement {
+  const scale = useScaleToFit(page);
   return (
     <ScrollView
       maximumZoomScale={MAX_SCALE}
@@ -79,10 +85,22 @@ function IosViewer({ onZoomChange, ...page }: PdfViewerProps): ReactElement {
       contentContainerStyle={styles.fill}
     >
       <View style={styles.twiceAsSharp}>
-        <PdfPage {...page} singlePage />
+        <PdfPage {...page} singlePage scale={scale} minScale={scale} />
       </View>
     </ScrollView>
   );
+}
+
+/** On iOS every page is shown at the scale that fits the first, which would cut off a larger one. */
+function useScaleToFit({ uri, pageNumber }: PdfPageProps): number {
+  const [sizes, setSizes] = useState<Size[]>([]);
+  useEffect(() => {
+    PdfUtil.getPageSizes(forPdfLight(uri)).then(setSizes, () => setSizes([]));
+  }, [uri]);
+
+  const [first] = sizes;
+  const page = sizes.at(pageNumber - 1);
+  return page ? Math.min(first.width / page.width, first.height / page.height, 1) : 1;
 }
 
 export const phonePdfViews: PdfViews = {
