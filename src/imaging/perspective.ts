@@ -37,18 +37,15 @@ export function straightenedSize(corners: Quad, source: Size): Size {
   const [topLeft, topRight, bottomRight, bottomLeft] = scaleQuad(corners, source);
   const widest = Math.max(distance(topLeft, topRight), distance(bottomLeft, bottomRight), 1);
   const tallest = Math.max(distance(topLeft, bottomLeft), distance(topRight, bottomRight), 1);
-  const { aspectRatio } = shapeInSpace(corners, source);
+  const aspectRatio = trueAspectRatio(corners, source);
   // Three corners in a row have no perspective.
   const ratio = aspectRatio > 0 && Number.isFinite(aspectRatio) ? aspectRatio : widest / tallest;
   const height = Math.sqrt((widest * tallest) / ratio);
   return shrinkToPixels({ width: height * ratio, height }, source.width * source.height);
 }
 
-/**
- * The flat shape that a camera would show as `corners`: its width over its height, and its skew, which is the
- * cosine of its corners and so 0 for a rectangle.
- */
-export function shapeInSpace(corners: Quad, source: Size): { aspectRatio: number; skew: number } {
+/** The width over the height of the rectangle that a camera would show as `corners`. */
+function trueAspectRatio(corners: Quad, source: Size): number {
   const focalLength = USUAL_FOCAL_LENGTH * Math.hypot(source.width, source.height);
   const rays = mapQuad(corners, ({ x, y }) => ({
     x: ((x - 0.5) * source.width) / focalLength,
@@ -62,10 +59,7 @@ export function shapeInSpace(corners: Quad, source: Size): { aspectRatio: number
     topDepth * leftDepth,
     Math.hypot(topX, topY) * Math.hypot(leftX, leftY),
   );
-  const width = Math.hypot(topX, topY, topDepth * zoom);
-  const height = Math.hypot(leftX, leftY, leftDepth * zoom);
-  const skew = Math.abs(flatProduct + topDepth * leftDepth * zoom ** 2) / (width * height);
-  return { aspectRatio: width / height, skew };
+  return Math.hypot(topX, topY, topDepth * zoom) / Math.hypot(leftX, leftY, leftDepth * zoom);
 }
 
 /**

@@ -1,149 +1,105 @@
+import type { Size } from '../../lib/geometry';
 import { scaleQuad, WHOLE_QUAD } from '../perspective';
-import type { Edge, EdgeSpot } from './edges';
+import type { JoinedEdge } from './joinEdges';
+import type { Spot } from './judgeSpot';
 import {
   cosineBetween,
   depthInside,
   distanceAlong,
-  fitLine,
   lineThrough,
   pointAt,
   reversed,
   type Line,
+  type Side,
 } from './lines';
 import { ramp, sumOf } from './numbers';
 import { isInFrame } from './planes';
-import { SOME_WRITING, type Scene } from './scene';
+import { shareOfWriting, type Scene } from './scene';
+import { TALLY_STEP, tallyBetween, toTally, type Tally } from './tally';
+import { CELL_SIZE, type Mark } from './writing';
 
-/** A side of a page, or of the frame where the page runs out of the photo. */
-export type Side = Line & { isFrame: boolean };
-
-/** A line that may bound the page. Its tallies are running totals from its start; `tallyBetween` reads them. */
+/** A line that may bound the page, and what lies along it. */
 export type Border = Side & {
-  support: Float32Array;
-  /** The support that comes with a clear change of colour, which a printed rule or a crease lacks. */
-  clearSupport: Float32Array;
+  support: Tally;
   /** The length that is far enough inside the frame for an edge to show. */
-  visible: Float32Array;
+  visible: Tally;
+  /** The writing that it runs through. */
+  writingTouched: Tally;
   writingOutside: number;
-  /** How far its edge strays from the line, on average. */
-  wobble: number;
 };
 
-const TALLY_STEP = 4;
-const MAX_LINES = 50;
-const MAX_BORDERS = 30;
-const MAX_EDGE_DISTANCE = 5;
-const MAX_SPOT_DISTANCE = 2;
-/** The cosine of 13°. */
-const MIN_ALIGNMENT = 0.974;
-const MIN_NEW_SHARE = 0.4;
+const MAX_BORDERS = 26;
+/** A line with more of the writing beyond it runs through the page, or between two pages. */
+const MAX_SHARE_OUTSIDE = 0.4;
 const BLIND_MARGIN = 2;
 
 /** The likeliest lines for the page's sides, and the four sides of the frame. */
-export function findBorders(scene: Scene, edges: Edge[]): Border[] {
-  const promise = ({ support, writingOutside }: Border): number =>
-    support[support.length - 1] * ramp(writingOutside / (scene.amountOfWriting + SOME_WRITING), 0.67, 0);
-  const likeliest = joinEdges(edges)
+export function findBorders(scene: Scene, edges: JoinedEdge[]): Border[] {
+  const likeliest = edges
     .flatMap(({ line, spots }) => [toBorder(scene, line, spots), toBorder(scene, reversed(line), spots)])
-    .filter((border) => promise(border) > 0)
-    .sort((a, b) => promise(b) - promise(a))
-    .slice(0, MAX_BORDERS);
+    .filter(({ writingOutside }) => shareOfWriting(scene, writingOutside) < MAX_SHARE_OUTSIDE)
+    .map((border) => ({ border, rating: rateBorder(scene, border) }))
+    .sort((a, b) => b.rating - a.rating)
+    .slice(0, MAX_BORDERS)
+    .map(({ border }) => border);
   return [...likeliest, ...frameBorders(scene)];
 }
 
-export function tallyBetween(tally: Float32Array, from: number, to: number): number {
-  return tallyAt(tally, to) - tallyAt(tally, from);
-}
-
-function tallyAt(tally: Float32Array, along: number): number {
-  const position = along / TALLY_STEP;
-  const last = tally.length - 1;
-  if (position <= 0) return 0;
-  if (position >= last) return tally[last];
-  const step = Math.floor(position);
-  return tally[step] + (position - step) * (tally[step + 1] - tally[step]);
-}
-
-/** Extends each strong edge to a line through every spot that lines up with it, across any gaps. */
-function joinEdges(edges: Edge[]): { line: Line; spots: EdgeSpot[] }[] {
-  const joined = [];
-  const used = new Set<EdgeSpot>();
-  for (const edge of edges) {
-    if (joined.length === MAX_LINES) break;
-    if (edge.isCurled) {
-      joined.push(edge);
-      continue;
-    }
-    if (edge.spots.filter((spot) => !used.has(spot)).length < MIN_NEW_SHARE * edge.spots.length) continue;
-    const parallel = edges
-      .filter((other) => !other.isCurled && linesUp(edge.line, other.line))
-      .flatMap((other) => other.spots);
-    const line = refit(refit(edge.line, parallel), parallel);
-    const spots = spotsOn(line, parallel);
-    spots.forEach((spot) => used.add(spot));
-    joined.push({ line, spots });
-  }
-  return joined;
-}
-
-function linesUp(line: Line, other: Line): boolean {
-  return (
-    Math.abs(depthInside(line, other)) < MAX_EDGE_DISTANCE &&
-    Math.abs(cosineBetween(line, other)) > MIN_ALIGNMENT
-  );
-}
-
-function refit(line: Line, spots: EdgeSpot[]): Line {
-  const near = spotsOn(line, spots);
-  return near.length > 2 ? fitLine(near) : line;
-}
-
-function spotsOn(line: Line, spots: EdgeSpot[]): EdgeSpot[] {
-  return spots.filter((spot) => Math.abs(depthInside(line, spot)) < MAX_SPOT_DISTANCE);
+/** Support beside the writing counts threefold, or a small page would lose to the long edges of clutter. */
+function rateBorder(scene: Scene, border: Border): number {
+  const { focus } = scene;
+  const along = distanceAlong(border, focus);
+  const nearness = ramp(depthInside(border, focus), 2.5 * focus.radius, focus.radius);
+  const beside = nearness * tallyBetween(border.support, along - focus.radius, along + focus.radius);
+  const keptShare = 1 - shareOfWriting(scene, border.writingOutside);
+  return (tallyBetween(border.support, 0, Infinity) + 2 * beside) * keptShare ** 2;
 }
 
 function frameBorders(scene: Scene): Border[] {
   return scaleQuad(WHOLE_QUAD, scene).map((corner, index, corners) => ({
     ...toBorder(scene, lineThrough(corner, corners[(index + 1) % 4]), []),
-    isFrame: true,
+    kind: 'frame',
   }));
 }
 
-function toBorder(scene: Scene, through: Line, spots: EdgeSpot[]): Border {
-  const { dx, dy } = through;
+function toBorder(scene: Scene, through: Line, spots: Spot[]): Border {
+  // Tallies have no negative places, so the line starts before anything in the frame.
   const diagonal = Math.hypot(scene.width, scene.height);
   const middle = distanceAlong(through, { x: scene.width / 2, y: scene.height / 2 });
-  const { x, y } = pointAt(through, middle - diagonal / 2, 0);
-  const line = { x, y, dx, dy };
+  const line = { ...through, ...pointAt(through, middle - diagonal / 2, 0) };
+  const steps = Math.ceil(diagonal / TALLY_STEP);
 
-  const support = new Float32Array(Math.ceil(diagonal / TALLY_STEP));
-  const clearSupport = new Float32Array(support.length);
-  spots.forEach((spot) => {
-    const step = Math.floor(distanceAlong(line, spot) / TALLY_STEP);
-    const verdict = cosineBetween(line, spot) > 0 ? spot.right : spot.left;
-    support[step] = Math.max(support[step], verdict.support);
-    clearSupport[step] = Math.max(clearSupport[step], verdict.support * verdict.contrast);
-  });
-  const visible = support.map((amount, step) =>
-    amount > 0 || isInFrame(scene, pointAt(line, (step + 0.5) * TALLY_STEP, 0), BLIND_MARGIN) ? 1 : 0,
-  );
+  const support = supportAlong(line, spots, steps);
+  const atRisk = scene.writing.filter((mark) => depthInside(line, mark) < CELL_SIZE / 2);
+  const touched = atRisk.filter((mark) => depthInside(line, mark) > -CELL_SIZE / 2);
   return {
-    x,
-    y,
-    dx,
-    dy,
-    isFrame: false,
-    wobble: sumOf(spots, (spot) => Math.abs(depthInside(line, spot))) / (spots.length + 1),
+    ...line,
+    kind: 'rim',
     support: toTally(support),
-    clearSupport: toTally(clearSupport),
-    visible: toTally(visible),
-    writingOutside: sumOf(scene.writing, (mark) => (depthInside(line, mark) < 0 ? mark.weight : 0)),
+    visible: toTally(support.map((amount, step) => (amount > 0 || isVisible(scene, line, step) ? 1 : 0))),
+    writingTouched: toTally(writingAlong(line, touched, steps)),
+    writingOutside: sumOf(atRisk, (mark) => (depthInside(line, mark) < 0 ? mark.weight : 0)),
   };
 }
 
-function toTally(amounts: Float32Array): Float32Array {
-  const count = amounts.length;
-  const tally = new Float32Array(count + 1);
-  for (let step = 0; step < count; step++) tally[step + 1] = tally[step] + amounts[step] * TALLY_STEP;
-  return tally;
+function isVisible(frame: Size, line: Line, step: number): boolean {
+  return isInFrame(frame, pointAt(line, (step + 0.5) * TALLY_STEP, 0), BLIND_MARGIN);
+}
+
+function supportAlong(line: Line, spots: Spot[], steps: number): Float32Array {
+  const amounts = new Float32Array(steps);
+  spots.forEach((spot) => {
+    const step = Math.floor(distanceAlong(line, spot) / TALLY_STEP);
+    const support = cosineBetween(line, spot) > 0 ? spot.supportOnRight : spot.supportOnLeft;
+    amounts[step] = Math.max(amounts[step], support);
+  });
+  return amounts;
+}
+
+function writingAlong(line: Line, marks: Mark[], steps: number): Float32Array {
+  const amounts = new Float32Array(steps);
+  marks.forEach((mark) => {
+    amounts[Math.floor(distanceAlong(line, mark) / TALLY_STEP)] += mark.weight / TALLY_STEP;
+  });
+  return amounts;
 }

@@ -1,76 +1,41 @@
-import type { Point, Size } from '../../lib/geometry';
-import type { Border, Side } from './borders';
-import { crossing, sineBetween } from './lines';
-import { range } from './numbers';
+import type { Border } from './borders';
+import { depthInside, type Side } from './lines';
+import { listOutlines } from './listOutlines';
 import type { Scene } from './scene';
 import { scoreOutline } from './scoreOutline';
-import { measureStretch, type Stretch } from './stretches';
+import { areaOf, type Stretch } from './stretches';
 
-/** Perspective leaves a page's corners between 37° and 143°. */
-const MIN_CORNER_SINE = 0.6;
-/** How far a corner may lie outside the photo, as a share of the photo's width or height. */
-const MAX_OVERHANG = 0.25;
+/** A lead of fewer points than this settles nothing. */
+const CLOSE_CALL = 3;
+const SURE_SHARE = 0.75;
+const MAX_WIDENING = 1.07;
+const SAFE_MARGIN = 6;
 
 /** The four borders, clockwise, that most look like a page. Null where none beats keeping the whole photo. */
 export function chooseOutline(scene: Scene, borders: Border[]): Side[] | null {
-  let best: Side[] | null = null;
-  let bestScore = 0;
-  for (const outline of listOutlines(scene, borders)) {
-    const score = scoreOutline(scene, outline);
-    if (score > bestScore) {
-      best = outline.map(({ border }) => border);
-      bestScore = score;
-    }
-  }
-  return best;
+  const candidates = listOutlines(scene, borders).map((outline) => ({
+    outline,
+    score: scoreOutline(scene, outline),
+  }));
+  const topScore = candidates.reduce((top, { score }) => Math.max(top, score), 0);
+  const best = candidates.find(({ score }) => score === topScore);
+  if (!best) return null;
+
+  const [roomiest = best] = candidates
+    .filter(({ outline, score }) => score > topScore - CLOSE_CALL && isSafer(scene, outline, best.outline))
+    .sort((a, b) => areaOf(b.outline) - areaOf(a.outline));
+  return roomiest.outline.map(({ border }) => border);
 }
 
-export function isWithinReach({ width, height }: Size, { x, y }: Point): boolean {
-  return Math.max(Math.abs(x / width - 0.5), Math.abs(y / height - 0.5)) <= 0.5 + MAX_OVERHANG;
-}
-
-/** Every way round four borders with a clockwise turn at each corner. */
-export function listOutlines(frame: Size, unsorted: Border[]): Stretch[][] {
-  // In order of direction, each outline comes up once: with its borders' indices rising.
-  const borders = [...unsorted].sort((a, b) => Math.atan2(a.dy, a.dx) - Math.atan2(b.dy, b.dx));
-  const meets = borders.map((first) => borders.map((second) => formsCorner(frame, first, second)));
-  const next = meets.map((row, first) => range(row.length).filter((second) => second > first && row[second]));
-  const stretchOf = rememberStretches(borders);
-
-  const outlines: Stretch[][] = [];
-  for (let a = 0; a < borders.length; a++) {
-    for (const b of next[a]) {
-      for (const c of next[b]) {
-        const first = stretchOf(a, b, c);
-        if (!first) continue;
-        for (const d of next[c]) {
-          const second = meets[d][a] && stretchOf(b, c, d);
-          const third = second && stretchOf(c, d, a);
-          const fourth = third && stretchOf(d, a, b);
-          if (fourth) outlines.push([first, second, third, fourth]);
-        }
-      }
-    }
-  }
-  return outlines;
-}
-
-function formsCorner(frame: Size, first: Border, second: Border): boolean {
-  return sineBetween(first, second) > MIN_CORNER_SINE && isWithinReach(frame, crossing(first, second));
-}
-
-/** Many outlines share each stretch, so it is measured once. */
-function rememberStretches(
-  borders: Border[],
-): (before: number, index: number, after: number) => Stretch | null {
-  const known = new Map<number, Stretch | null>();
-  return (before, index, after) => {
-    const key = (before * borders.length + index) * borders.length + after;
-    let stretch = known.get(key);
-    if (stretch === undefined) {
-      stretch = measureStretch(borders[before], borders[index], borders[after]);
-      known.set(key, stretch);
-    }
-    return stretch;
-  };
+/** An unsure side with writing right beside it may be the inner edge of a printed band, not the page's rim. */
+function isSafer({ writing }: Scene, rival: Stretch[], best: Stretch[]): boolean {
+  const widening = areaOf(rival) / areaOf(best);
+  const moved = best.filter((side) => rival.every(({ border }) => border !== side.border));
+  if (widening <= 1 || widening > MAX_WIDENING || moved.length !== 1) return false;
+  const [{ border, supportedShare }] = moved;
+  const atRisk = writing.filter((mark) => depthInside(border, mark) < SAFE_MARGIN);
+  return (
+    supportedShare < SURE_SHARE &&
+    atRisk.some((mark) => rival.every((side) => depthInside(side.border, mark) > 0))
+  );
 }

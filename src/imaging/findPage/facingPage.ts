@@ -1,69 +1,72 @@
 import type { Point } from '../../lib/geometry';
-import type { Side } from './borders';
-import { between, cornersOf, lineThrough, pointAt, type Line } from './lines';
-import { ramp, range, sumOf } from './numbers';
+import { between, cornersOf, lineThrough, pointAt, startingAt, type Line, type Side } from './lines';
+import { evenShares, meanOf, ramp, range, sumOf } from './numbers';
 import { pixelAt } from './planes';
 import type { Scene } from './scene';
 
-const ROWS = 20;
-const COLUMNS = 36;
+/** The search covers this share of the outline, as a grid whose columns run along the binding. */
 const MAX_FACING_SHARE = 0.45;
+const COLUMNS = 36;
+const ROWS = 20;
+const SAMPLES_IN_ROW = evenShares(4);
+/** In columns. */
 const VALLEY_RADIUS = 4;
-const MIN_BINDING_SHARE = 0.6;
+const MIN_VALLEY_SHARE = 0.55;
+const MIN_VALLEY_AT_ENDS = 0.5;
+/** Below 1, because handwriting changes nearly as fast along its rows as across them. */
+const MIN_ROW_CONTRAST = 0.85;
 
 /** Where an open book runs out of the photo, moves that side in to the binding, and so drops the facing page. */
 export function trimFacingPage(scene: Scene, sides: Side[]): Side[] {
   const corners = cornersOf(sides);
   return sides.map((side, index) => {
-    if (!side.isFrame || !writingRunsTowards(scene, side)) return side;
-    const binding = findBinding(
-      scene,
-      range(4).map((turn) => corners[(index + turn) % 4]),
-    );
-    return binding ? { ...binding, isFrame: false } : side;
+    if (side.kind !== 'frame' || !writingRunsTowards(scene, side)) return side;
+    const binding = findBinding(scene, startingAt(corners, index));
+    return binding ? { ...binding, kind: 'binding' } : side;
   });
 }
 
 /** Rows of writing run towards a binding, but along a letter's fold or a printed band. */
 function writingRunsTowards(scene: Scene, { dx, dy }: Line): boolean {
   const changeOver = (along: number, depth: number): number =>
-    sumOf(scene.writing, (mark) => {
-      const beside = pointAt({ x: mark.x, y: mark.y, dx, dy }, along, depth);
-      return Math.abs(scene.brightness[pixelAt(scene, beside)] - scene.brightness[pixelAt(scene, mark)]);
-    });
-  return changeOver(1, 0) > changeOver(0, 1);
+    sumOf(scene.writing, ({ x, y }) =>
+      Math.abs(brightnessAt(scene, pointAt({ x, y, dx, dy }, along, depth)) - brightnessAt(scene, { x, y })),
+    );
+  return changeOver(2, 0) > MIN_ROW_CONTRAST * changeOver(0, 2);
 }
 
 /** A spiral or a gutter is a dark, straight valley from the top of the page to its bottom. */
 function findBinding(scene: Scene, [start, end, farEnd, farStart]: Point[]): Line | null {
-  const starts = range(COLUMNS).map((column) =>
-    between(start, farStart, (column / COLUMNS) * MAX_FACING_SHARE),
-  );
-  const ends = range(COLUMNS).map((column) => between(end, farEnd, (column / COLUMNS) * MAX_FACING_SHARE));
+  const shares = range(COLUMNS).map((column) => (column / COLUMNS) * MAX_FACING_SHARE);
+  const starts = shares.map((share) => between(start, farStart, share));
+  const ends = shares.map((share) => between(end, farEnd, share));
   const valleys = range(ROWS).map((row) =>
-    valleysIn(starts.map((from, column) => brightnessOfRow(scene, from, ends[column], row))),
+    valleysIn(starts.map((from, column) => brightnessOfCell(scene, from, ends[column], row))),
   );
+
   let binding: Line | null = null;
-  let bestShare = MIN_BINDING_SHARE;
+  let bestShare = MIN_VALLEY_SHARE;
   for (let first = 0; first < COLUMNS; first++) {
     for (let last = 0; last < COLUMNS; last++) {
-      let share = 0;
-      for (let row = 0; row < ROWS; row++)
-        share += valleys[row][Math.round(first + ((last - first) * (row + 0.5)) / ROWS)] / ROWS;
-      if (share > bestShare) {
-        binding = lineThrough(starts[first], ends[last]);
-        bestShare = share;
-      }
+      const share = shareInValley(valleys, first, last);
+      if (share <= bestShare) continue;
+      binding = lineThrough(starts[first], ends[last]);
+      bestShare = share;
     }
   }
   return binding;
 }
 
-function brightnessOfRow(scene: Scene, from: Point, to: Point, row: number): number {
+/** For the straight path from one column of the first row to another of the last. */
+function shareInValley(valleys: number[][], first: number, last: number): number {
+  const slope = (last - first) / ROWS;
+  const start = first + slope / 2;
+  // A printed column stops at the margins.
+  const atEnds = valleys[0][Math.round(start)] + valleys[ROWS - 1][Math.round(last - slope / 2)];
+  if (atEnds < MIN_VALLEY_AT_ENDS) return 0;
   let sum = 0;
-  for (let sample = 0.5; sample < 4; sample++)
-    sum += scene.brightness[pixelAt(scene, between(from, to, (row + sample / 4) / ROWS))];
-  return sum / 4;
+  for (let row = 0; row < ROWS; row++) sum += valleys[row][Math.round(start + slope * row)];
+  return sum / ROWS;
 }
 
 function valleysIn(row: number[]): number[] {
@@ -74,4 +77,12 @@ function valleysIn(row: number[]): number[] {
     const floor = Math.max(level, row[Math.max(column - 1, 0)]);
     return ramp(Math.min(left, right) - floor, 0.02, 0.12);
   });
+}
+
+function brightnessOfCell(scene: Scene, from: Point, to: Point, row: number): number {
+  return meanOf(SAMPLES_IN_ROW, (share) => brightnessAt(scene, between(from, to, (row + share) / ROWS)));
+}
+
+function brightnessAt(scene: Scene, point: Point): number {
+  return scene.brightness[pixelAt(scene, point)];
 }

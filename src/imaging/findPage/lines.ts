@@ -3,6 +3,14 @@ import type { Point, Quad } from '../../lib/geometry';
 /** A point and a direction of length 1. Sides run clockwise, so the page lies on a side's right. */
 export type Line = Point & { dx: number; dy: number };
 
+/** A page ends at its own rim, at a book's binding, or at the frame where it runs out of the photo. */
+export type Side = Line & { kind: 'rim' | 'binding' | 'frame' };
+
+/** The same sides or corners in the same order, from another start. */
+export function startingAt<Item>(ring: Item[], index: number): Item[] {
+  return [...ring.slice(index), ...ring.slice(0, index)];
+}
+
 export function between(from: Point, to: Point, share: number): Point {
   return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
 }

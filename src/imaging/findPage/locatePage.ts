@@ -4,7 +4,8 @@ import { findBorders } from './borders';
 import { chooseOutline } from './chooseOutline';
 import { findEdges } from './edges';
 import { trimFacingPage } from './facingPage';
-import { cornersOf, type Line } from './lines';
+import { joinEdges } from './joinEdges';
+import { cornersOf, startingAt, type Line } from './lines';
 import { refineSides } from './refineSides';
 import { readScene } from './scene';
 import type { SmallCopies } from './smallCopies';
@@ -17,11 +18,11 @@ const MAX_PAGE_SHARE = 0.96;
 /** The page's corners in fractions of the photo, or null where the whole photo should be kept. */
 export function locatePage(copies: SmallCopies): Quad | null {
   const scene = readScene(copies);
-  const borders = findBorders(scene, findEdges(scene));
+  const borders = findBorders(scene, joinEdges(findEdges(scene)));
   const outline = chooseOutline(scene, borders);
   if (!outline || isDrawnBox(outline)) return null;
 
-  const sides = trimFacingPage(scene, refineSides(scene, outline));
+  const sides = refineSides(scene, trimFacingPage(scene, outline));
   if (fillsFrame(scene, sides)) return null;
 
   const corners = cornersOf(fromTop(squareOpenSides(scene, sides)));
@@ -42,6 +43,5 @@ function fillsFrame({ width, height }: Size, sides: Line[]): boolean {
 /** Starts with the side that runs most nearly left to right, so straightening turns the page the least. */
 function fromTop(sides: Line[]): Line[] {
   const rightwards = sides.map(({ dx }) => dx);
-  const top = rightwards.indexOf(Math.max(...rightwards));
-  return [...sides.slice(top), ...sides.slice(0, top)];
+  return startingAt(sides, rightwards.indexOf(Math.max(...rightwards)));
 }

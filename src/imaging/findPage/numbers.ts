@@ -15,11 +15,17 @@ export function meanOf<Item>(items: Item[], amountOf: (item: Item) => number): n
   return sumOf(items, amountOf) / items.length;
 }
 
-/** The value that `share` of the values lie below. */
-export function quantile(values: number[], share: number): number {
-  return [...values].sort((a, b) => a - b)[Math.round(share * (values.length - 1))];
+export function medianOf<Item>(items: Item[], amountOf: (item: Item) => number): number {
+  return new Float64Array(items.map(amountOf)).sort()[Math.floor(items.length / 2)];
 }
 
 export function range(length: number): number[] {
-  return Array.from({ length }, (_, index) => index);
+  const indices = [];
+  for (let index = 0; index < length; index++) indices.push(index);
+  return indices;
+}
+
+/** The middles of `count` equal parts of the way from 0 to 1. */
+export function evenShares(count: number): number[] {
+  return range(count).map((index) => (index + 0.5) / count);
 }

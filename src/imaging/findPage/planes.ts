@@ -32,6 +32,11 @@ export function toPlanes({ width, height, data }: Pixels): Planes {
   return { width, height, brightness, warmth, surface: wipeOffMarks(brightness, { width, height }) };
 }
 
+/** Light and shade change the brightness far more than the warmth, so a change of warmth says more. */
+export function colorDistance(brightnessChange: number, warmthChange: number): number {
+  return Math.abs(brightnessChange) + 2 * Math.abs(warmthChange);
+}
+
 /** The index of the pixel under a point, or of the nearest one for a point beyond the frame. */
 export function pixelAt({ width, height }: Size, { x, y }: Point): number {
   return nearestIndex(y, height) * width + nearestIndex(x, width);

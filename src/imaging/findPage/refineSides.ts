@@ -1,5 +1,5 @@
+import type { Point } from '../../lib/geometry';
 import type { Pixels } from '../images';
-import type { Side } from './borders';
 import {
   cornersOf,
   cosineBetween,
@@ -9,92 +9,94 @@ import {
   pointAt,
   reversed,
   type Line,
+  type Side,
 } from './lines';
-import { quantile, range } from './numbers';
-import { isInFrame, LOG_OF_LEVEL, pixelAt } from './planes';
-import type { Scene } from './scene';
-import { DETAIL_SCALE } from './smallCopies';
+import { evenShares, meanOf, medianOf, range, sumOf } from './numbers';
+import { isInFrame, LOG_OF_LEVEL } from './planes';
+import type { Color, Scene } from './scene';
+import { DETAIL_SCALE, detailByteAt } from './smallCopies';
 
-/** The sharpest step across a side at one place along it. */
+/** The sharpest step across a side, at one station along it. */
 type Step = { along: number; depth: number; height: number };
 
 const STATIONS = 32;
-/** In pixels of the detail. */
-const SEARCH_RADIUS = 6;
-const STEP_RADIUS = 2;
-const FOLLOW_SHARE = 0.4;
-const STRAY_SHARE = 0.12;
+/** A step below this share of a side's usual one is not its rim. */
+const MIN_HEIGHT_SHARE = 0.25;
+/** These two are in pixels of the detail. */
+const SEARCH_RADIUS = 8;
+const DISCOUNT_PER_PIXEL = 0.07;
 
 /** Moves each side onto the paper's rim as the detail shows it. Where the rim curls, the side goes outside it. */
 export function refineSides(scene: Scene, sides: Side[]): Side[] {
   const corners = cornersOf(sides);
   return sides.map((side, index) => {
-    if (side.isFrame) return side;
+    if (side.kind !== 'rim') return side;
     const from = distanceAlong(side, corners[index]);
     const to = distanceAlong(side, corners[(index + 1) % 4]);
-    const stations = range(STATIONS)
-      .map((station) => from + ((station + 0.5) / STATIONS) * (to - from))
+    const stations = evenShares(STATIONS)
+      .map((share) => from + share * (to - from))
       .filter((along) => isInFrame(scene, pointAt(side, along, 0), 0));
     const rim = followRim(scene.detail, side, stations);
-    return rim.length < STATIONS / 3 ? side : { ...lineOutside(side, rim), isFrame: false };
+    return rim.length < STATIONS / 3 ? side : { ...side, ...lineOutside(side, rim) };
   });
 }
 
 /** Looks for the rim on the line first, then follows it from there into the places where it bends away. */
-function followRim(detail: Pixels, side: Line, stations: number[]): Step[] {
+function followRim(detail: Pixels, side: Line, stations: number[]): Point[] {
   const steps = stations.map((along) => sharpestStep(detail, side, along, 0));
-  const heights = steps.map(({ height }) => height);
-  const minHeight = FOLLOW_SHARE * quantile(heights, 0.6);
+  const minHeight = MIN_HEIGHT_SHARE * medianOf(steps, ({ height }) => height);
   const isRim = (step: Step): boolean => step.height > minHeight;
-  const follow = (known: number, next: number): void => {
-    if (!isRim(steps[known])) return;
-    const step = sharpestStep(detail, side, stations[next], steps[known].depth);
-    if (step.height > steps[next].height) steps[next] = step;
+  const follow = (known: Step, next: Step): Step => {
+    const isInLine = Math.abs(known.depth - next.depth) < 0.5;
+    if (isInLine || !isRim(known)) return next;
+    const step = sharpestStep(detail, side, next.along, known.depth);
+    return step.height > next.height ? step : next;
   };
-  for (let index = 1; index < steps.length; index++) follow(index - 1, index);
-  for (let index = steps.length - 1; index > 0; index--) follow(index, index - 1);
-  return steps.filter(isRim);
+  for (let index = 1; index < steps.length; index++) steps[index] = follow(steps[index - 1], steps[index]);
+  for (let index = steps.length - 2; index >= 0; index--)
+    steps[index] = follow(steps[index + 1], steps[index]);
+  return steps.filter(isRim).map(({ along, depth }) => pointAt(side, along, depth));
 }
 
-function sharpestStep(detail: Pixels, side: Line, along: number, around: number): Step {
-  const reach = SEARCH_RADIUS + STEP_RADIUS;
-  const colors = [];
-  for (let offset = -reach; offset <= reach; offset++)
-    colors.push(colorAt(detail, side, along, around + offset / DETAIL_SCALE));
-  const best = { along, depth: around, height: 0 };
-  for (let offset = -SEARCH_RADIUS; offset <= SEARCH_RADIUS; offset++) {
-    const at = reach + offset;
-    const height =
-      (stepBetween(colors[at - STEP_RADIUS], colors[at + STEP_RADIUS]) +
-        stepBetween(colors[at - 1], colors[at + 1])) *
-      (1 - 0.04 * Math.abs(offset));
-    if (height > best.height) {
-      best.depth = around + offset / DETAIL_SCALE;
-      best.height = height;
-    }
+function sharpestStep(detail: Pixels, side: Line, along: number, expectedDepth: number): Step {
+  const middle = SEARCH_RADIUS + 2;
+  const depthOf = (index: number): number => expectedDepth + (index - middle) / DETAIL_SCALE;
+  const colors = range(2 * middle + 1).map((index) => colorAt(detail, pointAt(side, along, depthOf(index))));
+
+  let sharpest = { along, depth: expectedDepth, height: 0 };
+  for (let index = middle - SEARCH_RADIUS; index <= middle + SEARCH_RADIUS; index++) {
+    const step =
+      stepBetween(colors[index - 1], colors[index + 1]) + stepBetween(colors[index - 2], colors[index + 2]);
+    const height = step * (1 - DISCOUNT_PER_PIXEL * Math.abs(index - middle));
+    if (height > sharpest.height) sharpest = { along, depth: depthOf(index), height };
   }
-  return best;
+  return sharpest;
 }
 
-type Color = { brightness: number; warmth: number };
-
+/** A step down counts half: it is more often the start of the page's own shadow than of the page. */
 function stepBetween(desk: Color, page: Color): number {
   const rise = page.brightness - desk.brightness;
-  return Math.max(rise, -0.5 * rise) + 1.0 * Math.abs(page.warmth - desk.warmth);
+  return (rise > 0 ? rise : -rise / 2) + Math.abs(page.warmth - desk.warmth);
 }
 
-function colorAt(detail: Pixels, side: Line, along: number, depth: number): Color {
-  const { x, y } = pointAt(side, along, depth);
-  const byte = 4 * pixelAt(detail, { x: x * DETAIL_SCALE, y: y * DETAIL_SCALE });
-  const red = LOG_OF_LEVEL[detail.data[byte]];
-  const blue = LOG_OF_LEVEL[detail.data[byte + 2]];
-  return { brightness: LOG_OF_LEVEL[detail.data[byte + 1]], warmth: red - blue };
+function colorAt(detail: Pixels, point: Point): Color {
+  const { data } = detail;
+  const red = detailByteAt(detail, point);
+  return {
+    brightness: LOG_OF_LEVEL[data[red + 1]],
+    warmth: LOG_OF_LEVEL[data[red]] - LOG_OF_LEVEL[data[red + 2]],
+  };
 }
 
-function lineOutside(side: Line, rim: Step[]): Line {
-  const points = rim.map(({ along, depth }) => pointAt(side, along, depth));
-  const fitted = fitLine(points);
+/** Fits a line and then a parabola to the rim, and moves the line out to the parabola's furthest point. */
+function lineOutside(side: Line, rim: Point[]): Line {
+  const fitted = fitLine(rim);
   const line = cosineBetween(side, fitted) > 0 ? fitted : reversed(fitted);
-  const depths = points.map((point) => depthInside(line, point));
-  return { ...line, ...pointAt(line, 0, quantile(depths, STRAY_SHARE)) };
+  const meanSquare = meanOf(rim, (point) => distanceAlong(line, point) ** 2);
+  const parabola = (point: Point): number => distanceAlong(line, point) ** 2 - meanSquare;
+  const bow =
+    sumOf(rim, (point) => parabola(point) * depthInside(line, point)) /
+    sumOf(rim, (point) => parabola(point) ** 2);
+  const outermost = Math.min(...rim.map((point) => bow * parabola(point)));
+  return { ...line, ...pointAt(line, 0, outermost) };
 }

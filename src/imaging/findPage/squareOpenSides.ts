@@ -1,7 +1,6 @@
 import type { Size } from '../../lib/geometry';
-import type { Side } from './borders';
-import { isWithinReach } from './chooseOutline';
-import { cornersOf, depthInside, lineThrough, reversed, type Line } from './lines';
+import { cornersOf, depthInside, lineThrough, reversed, startingAt, type Line, type Side } from './lines';
+import { isWithinReach } from './listOutlines';
 import { sumOf } from './numbers';
 
 /**
@@ -11,7 +10,7 @@ import { sumOf } from './numbers';
 export function squareOpenSides(frame: Size, sides: Side[]): Line[] {
   const corners = cornersOf(sides);
   const squared = sides.map((side, index) => {
-    if (!side.isFrame) return side;
+    if (side.kind !== 'frame') return side;
     const { dx, dy } = squareDirection(sides, index);
     const fromStart = { ...corners[index], dx, dy };
     const fromEnd = { ...corners[(index + 1) % 4], dx, dy };
@@ -22,9 +21,9 @@ export function squareOpenSides(frame: Size, sides: Side[]): Line[] {
 
 /** Parallel to the opposite side where that is in the photo, and otherwise across the neighbours that are. */
 function squareDirection(sides: Side[], index: number): Line {
-  const [after, opposite, before] = [1, 2, 3].map((turn) => sides[(index + turn) % 4]);
-  if (!opposite.isFrame) return reversed(opposite);
-  const inwards = [...(after.isFrame ? [] : [after]), ...(before.isFrame ? [] : [reversed(before)])];
+  const [, after, opposite, before] = startingAt(sides, index);
+  if (opposite.kind !== 'frame') return reversed(opposite);
+  const inwards = [after, { ...before, ...reversed(before) }].filter(({ kind }) => kind !== 'frame');
   return lineThrough(
     { x: 0, y: 0 },
     { x: sumOf(inwards, ({ dy }) => dy), y: -sumOf(inwards, ({ dx }) => dx) },

@@ -9,10 +9,10 @@ export type Mark = Point & { weight: number };
 
 type Strokes = { darkest: number; lightest: number; mean: number; straightness: number };
 
-const CELL_SIZE = 5;
+export const CELL_SIZE = 5;
 const MIN_INK = 0.04;
 /** Ruled lines, cables and wood grain run one way; letters run every way. */
-const MAX_STRAIGHTNESS = 0.7;
+const MAX_STRAIGHTNESS = 0.8;
 const MIN_MARK_WEIGHT = 0.3;
 
 /** Where the photo shows dark writing on an even, lighter ground. */
@@ -58,11 +58,11 @@ function likenessToWriting(planes: Planes, detail: Pixels, left: number, top: nu
   const { darkest, lightest, mean, straightness } = measureStrokes(detail, left, top);
   if (straightness > MAX_STRAIGHTNESS) return 0;
 
-  const standsOut = ramp(lightest - darkest, 15, 55);
+  const contrast = ramp(lightest - darkest, 12, 40);
   // Most of a written cell is bare paper, whereas a texture is as often dark as light.
-  const isMostlyBare = ramp((mean - darkest) / (lightest - mean), 1.4, 2.8);
-  const hasEvenGround = ramp(unevenness / (LOG_OF_LEVEL[lightest] - LOG_OF_LEVEL[darkest]), 0.25, 0.05);
-  return standsOut * isMostlyBare * hasEvenGround;
+  const bareness = ramp((mean - darkest) / (lightest - mean), 1.4, 2.8);
+  const evenness = ramp(unevenness / (LOG_OF_LEVEL[lightest] - LOG_OF_LEVEL[darkest]), 0.17, 0.04);
+  return contrast * bareness * evenness;
 }
 
 function measureGround(planes: Planes, left: number, top: number): { ink: number; unevenness: number } {
