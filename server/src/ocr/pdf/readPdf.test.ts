@@ -62,10 +62,10 @@ test('a text layer keeps its paragraphs', async () => {
   expect((await server.read({ pdf: await typePdf(`${TEXT}\n\n${TEXT}`) })).text).toBe(`${TEXT}\n\n${TEXT}`);
 });
 
-test('a word that is hyphenated at the end of a line is made whole', async () => {
-  const pdf = await typePdf('The sun makes the sea evapo-\nrate and form clouds.');
+test('a line that ends in a hyphen keeps it', async () => {
+  const text = 'The water cycle is a well-\nknown process.';
 
-  expect((await server.read({ pdf })).text).toBe('The sun makes the sea evaporate\nand form clouds.');
+  expect((await server.read({ pdf: await typePdf(text) })).text).toBe(text);
 });
 
 test('a rotated, cropped page gives its turn, and boxes on the turned page', async () => {

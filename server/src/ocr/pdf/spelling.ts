@@ -12,7 +12,6 @@ const GLYPH_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
 const MISPLACED_TANWIN = / \u064b\u0627(\u0644)\u064b\u0627|\u064b([\u0621-\u064a])\u0627/g;
 /** Word and PowerPoint draw their bullets with private characters of symbol fonts. */
 const SYMBOL_BULLET = /^\p{Co}(?!\p{Co})/u;
-const HYPHENATED_WORD = /(?<=\p{Ll})-\n(\p{Ll}\S*)( ?)/gu;
 
 /** PDFium takes the room of a Devanagari vowel sign for a space. A line that has real spaces needs no others. */
 function withoutFalseSpaces(line: Glyph[]): Glyph[] {
@@ -33,9 +32,4 @@ export function spell(line: Glyph[]): string {
     .trim()
     .replace(SYMBOL_BULLET, '•')
     .normalize('NFC');
-}
-
-/** Moves the rest of a hyphenated word up to the line where it starts. */
-export function joinHyphenatedWords(text: string): string {
-  return text.replace(HYPHENATED_WORD, (_, rest: string, space: string) => (space ? `${rest}\n` : rest));
 }

@@ -6,7 +6,7 @@ import { median } from '../numbers';
 import { guessLanguage } from '../recognition/languages';
 import { nearestTurn, toReplyBox, type Turn } from '../turn';
 import { readOutputs, toFractions, WHOLE_PAGE, type PdfPage } from './pdfPage';
-import { joinHyphenatedWords, spell, UNKNOWN_CHARACTER, type Glyph } from './spelling';
+import { spell, UNKNOWN_CHARACTER, type Glyph } from './spelling';
 
 export interface TextLayer {
   /** In the file's own order, with boxes in fractions of the page as it is shown. */
@@ -97,11 +97,5 @@ export function toReading(page: PdfPage, { lines: layerLines, turn }: TextLayer)
     bottom: (y + h) * height,
   }));
   const text = joinIntoParagraphs(language === 'ar' ? inPoints.map(mirror) : inPoints);
-  return {
-    text: joinHyphenatedWords(text),
-    language,
-    confidence: 1,
-    turn,
-    lines,
-  };
+  return { text, language, confidence: 1, turn, lines };
 }
