@@ -13,7 +13,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import type { Point, Size } from '../lib/geometry';
-import { dictAt, dictsAt, itemsAt, valueAt } from './pdfFile';
+import { dictAt, dictsAt, itemsAt, valueAt, valuesIn } from './pdfFile';
 
 const IDENTITY_MATRIX = [1, 0, 0, 1, 0, 0];
 
@@ -35,6 +35,13 @@ export function isVisible(annotation: PDFDict): boolean {
 
 export function hasPicture(annotation: PDFDict): boolean {
   return pictureOf(annotation) !== undefined;
+}
+
+/** The annotation's pictures, for all of its states. */
+export function picturesOf(annotation: PDFDict): PDFStream[] {
+  return valuesIn(dictAt(annotation, 'AP'))
+    .flatMap((appearance) => (appearance instanceof PDFDict ? valuesIn(appearance) : [appearance]))
+    .filter((picture) => picture instanceof PDFStream);
 }
 
 /** Makes the chosen annotations part of the page itself. */

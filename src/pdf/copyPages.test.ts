@@ -14,7 +14,7 @@ async function copied(bytes, indexes) {
 }
 
 /** Each page shows one drawing. All pages and drawings share one list of resources, as TCPDF writes it. */
-function withSharedResources(words) {
+function withSharedResources(words, changeFirstPage = (_node, _Resources) => {}) {
   return buildPdf(words, (pdf) => {
     const { context } = pdf;
     const drawings = context.obj({});
@@ -27,6 +27,7 @@ function withSharedResources(words) {
       node.set(PDFName.Resources, Resources);
       node.set(PDFName.Contents, context.register(context.flateStream(`/D#3a${index} Do`)));
     });
+    changeFirstPage(pdf.getPage(0).node, Resources);
   });
 }
 
@@ -48,10 +49,36 @@ test('pages are copied in the order asked for', async () => {
   expect(await pageTextsOf(bytes)).toEqual(['Three', 'One']);
 });
 
-test('nothing of a page that stays behind comes along through shared resources', async () => {
-  const bytes = await copied(await withSharedResources(['Public', 'Private']), [0]);
+describe('nothing of a page that stays behind comes along through resources that it shares', () => {
+  function addPattern(node, Resources) {
+    const { context } = node;
+    const pattern = context.register(context.stream('', { PatternType: 1, Resources }));
+    node.Resources().set(PDFName.of('Pattern'), context.obj({ P: pattern }));
+    node.set(PDFName.Contents, context.register(context.stream('/Pattern cs /P scn')));
+  }
 
-  expect(strFromU8(bytes, true)).not.toContain('Private');
+  function addStamp(node, Resources) {
+    const { context } = node;
+    const picture = context.register(context.stream('', { Resources }));
+    node.set(PDFName.Annots, context.obj([{ Subtype: 'Stamp', AP: { N: picture } }]));
+  }
+
+  function addField(node, Resources) {
+    const { context } = node;
+    context.lookup(context.trailerInfo.Root).set(PDFName.of('AcroForm'), context.obj({ DR: Resources }));
+    node.set(PDFName.Annots, context.obj([{ Subtype: 'Widget' }]));
+  }
+
+  test.each([
+    ['a copied page', undefined],
+    ['a background pattern', addPattern],
+    ['a stamp', addStamp],
+    ['the form', addField],
+  ])('with %s', async (_sharer, change) => {
+    const bytes = await copied(await withSharedResources(['Public', 'Private'], change), [0]);
+
+    expect(strFromU8(bytes, true).includes('Private')).toBe(false);
+  });
 });
 
 test('a link does not bring along the page that it leads to', async () => {
@@ -79,16 +106,27 @@ test('a hidden layer stays hidden', async () => {
   expect(await inkBounds(await copied(original, [0]), 1, (red) => red < 128)).toBeNull();
 });
 
-test('a form field that was not drawn into its page keeps its value', async () => {
-  const original = await buildPdf(['Name:'], (pdf) => {
-    const field = pdf.getForm().createTextField('name');
-    field.addToPage(pdf.getPage(0));
-    field.setText('أمينة');
+describe('form fields that were not drawn into their page', () => {
+  async function copiedFields() {
+    const original = await buildPdf(['Names:'], (pdf) => {
+      for (const [name, value] of Object.entries({ 'pupil.name': 'أمينة', 'parent.name': 'يوسف' })) {
+        const field = pdf.getForm().createTextField(name);
+        field.addToPage(pdf.getPage(0));
+        field.setText(value);
+      }
+    });
+    return (await openPdf(await copied(original, [0]))).getForm().getFields();
+  }
+
+  test('keep their values', async () => {
+    expect((await copiedFields()).map((field) => field.getText())).toEqual(['أمينة', 'يوسف']);
   });
 
-  const pdf = await openPdf(await copied(original, [0]));
+  test('do not come to share a name', async () => {
+    const [pupil, parent] = await copiedFields();
 
-  expect(pdf.getForm().getTextField('name').getText()).toBe('أمينة');
+    expect(pupil.getName()).not.toBe(parent.getName());
+  });
 });
 
 describe('cutting', () => {

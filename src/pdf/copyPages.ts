@@ -6,6 +6,7 @@ import {
   PDFObjectCopier,
   PDFPage,
   PDFRef,
+  PDFString,
   type PDFDocument,
 } from '@cantoo/pdf-lib';
 
@@ -18,7 +19,7 @@ import { pruneResources } from './pruneResources';
 const PAGE_TIES = ['AA', 'B', 'DPart', 'PieceInfo', 'SeparationInfo', 'StructParents', 'Thumb'];
 const ANNOTATION_TIES = ['AA', 'Dest', 'P', 'StructParent'];
 
-const INHERITED_FIELD_KEYS = ['DA', 'Ff', 'FT', 'MaxLen', 'Opt', 'Q', 'T', 'V'];
+const INHERITED_FIELD_KEYS = ['DA', 'Ff', 'FT', 'MaxLen', 'Opt', 'Q', 'V'];
 
 /**
  * Copies pages into `target`, ready to be added to it, and nothing of the pages that stay behind. pdf-lib
@@ -94,13 +95,19 @@ function copyForm(
 ): void {
   const form = target.catalog.getOrCreateAcroForm();
   form.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
-  for (const key of ['DA', 'DR']) {
-    const fontSetting = valueAt(dictAt(source.catalog, 'AcroForm'), key);
-    if (fontSetting) form.dict.set(PDFName.of(key), copier.copy(fontSetting));
-  }
+
+  const sourceForm = dictAt(source.catalog, 'AcroForm');
+  const textStyle = valueAt(sourceForm, 'DA');
+  const fonts = dictAt(dictAt(sourceForm, 'DR'), 'Font');
+  if (textStyle) form.dict.set(PDFName.of('DA'), copier.copy(textStyle));
+  if (fonts) form.dict.set(PDFName.of('DR'), target.context.obj({ Font: copier.copy(fonts) }));
+
   for (const ref of copies.flatMap((page) => refsAt(page.node, 'Annots'))) {
     const annotation = target.context.lookup(ref);
-    if (annotation instanceof PDFDict && isFormWidget(annotation)) form.addField(ref);
+    if (!(annotation instanceof PDFDict) || !isFormWidget(annotation)) continue;
+    // Viewers show one value in all fields of the same name.
+    annotation.set(PDFName.of('T'), PDFString.of(`Field ${ref.objectNumber}`));
+    form.addField(ref);
   }
 }
 

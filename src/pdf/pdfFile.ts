@@ -44,6 +44,11 @@ export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
   return itemsAt(dict, key).filter((item) => item instanceof PDFDict);
 }
 
+/** A dictionary's values, with references followed. */
+export function valuesIn(dict: PDFDict | undefined): (PDFObject | undefined)[] {
+  return dict?.keys().map((key) => dict.lookup(key)) ?? [];
+}
+
 export function deleteKeys(dict: PDFDict, keys: string[]): void {
   for (const key of keys) dict.delete(PDFName.of(key));
 }

@@ -1,7 +1,8 @@
 import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
 import { strFromU8 } from 'fflate';
 
-import { dictAt, itemsAt, valueAt } from './pdfFile';
+import { annotationsOf, picturesOf } from './annotations';
+import { dictAt, itemsAt, valueAt, valuesIn } from './pdfFile';
 
 /** The kinds of resource that can hold another page's pictures or words. */
 const PRUNED_KINDS = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState'];
@@ -15,8 +16,12 @@ const NAME = /\/[^\0\t\n\f\r /[\]()<>{}%]*/g;
  * Leaves a page only the resources that it draws. Many PDFs give every page one list of all their pictures,
  * so a copied page would otherwise bring the other pages' pictures along.
  */
-export function pruneResources({ node }: PDFPage): void {
-  prune(node, itemsAt(node, 'Contents'), node.Resources(), new Set());
+export function pruneResources(page: PDFPage): void {
+  const seen = new Set<PDFDict>();
+  prune(page.node, itemsAt(page.node, 'Contents'), page.node.Resources(), seen);
+  for (const picture of annotationsOf(page).flatMap(picturesOf)) {
+    prune(picture.dict, [picture], dictAt(picture.dict, 'Resources'), seen);
+  }
 }
 
 function prune(
@@ -48,10 +53,9 @@ function prune(
 }
 
 function nestedDrawings(resources: PDFDict): PDFRawStream[] {
-  return (dictAt(resources, 'XObject')?.values() ?? [])
-    .map((ref) => resources.context.lookup(ref))
+  return [...valuesIn(dictAt(resources, 'XObject')), ...valuesIn(dictAt(resources, 'Pattern'))]
     .filter((object) => object instanceof PDFRawStream)
-    .filter(({ dict }) => valueAt(dict, 'Subtype') === PDFName.of('Form'));
+    .filter(({ dict }) => valueAt(dict, 'Subtype') !== PDFName.of('Image'));
 }
 
 /** Null when a stream cannot be read: then any resource may be in use. */
