@@ -7,7 +7,7 @@ import { addDocument } from '../helpers/testDocuments';
 let sound: Uint8Array;
 let documentId: string;
 
-beforeEach(async () => {
+beforeAll(async () => {
   const app = await freshApp();
   // The first to be made is the last in the backup, so the other is restored before it is looked at.
   documentId = (await addDocument(app.store)).id;
@@ -31,6 +31,9 @@ test.each([
   ['a file that is no zip', strToU8('%PDF-1.7 '.repeat(20))],
   ['another app’s zip', zipSync({ 'word/document.xml': strToU8('<w/>') })],
 ])('%s is refused as no backup', (_kind, bytes) => expectRefusal(bytes, 'isn’t a Dogear backup'));
+
+test('a backup inside another zip is refused with the way out', () =>
+  expectRefusal(zipSync({ 'Dogear backup.zip': sound }), 'Unpack it'));
 
 test.each([1, 100, 3000])('a backup without its last %i bytes is refused as incomplete', (missing) =>
   expectRefusal(sound.subarray(0, -missing), 'incomplete'),

@@ -3,7 +3,8 @@ import { strToU8 } from 'fflate';
 import { changeDocument } from '../../src/app/documents/changeDocument';
 import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { filesOf } from '../../src/app/documents/documentFiles';
-import { renameDocument } from '../../src/app/documents/organise';
+import { openDocument } from '../../src/app/documents/openDocument';
+import { deletePage, renameDocument } from '../../src/app/documents/organise';
 import { headKey } from '../../src/app/documents/storage/keys';
 import { importPdf } from '../../src/app/imports/importPdf';
 import { deleteAllData } from '../../src/app/settings/deleteAllData';
@@ -104,6 +105,17 @@ test('a document that was edited after the backup stays as it is', async () => {
   expect(titlesOn(app)).toEqual(['Cells', 'History']);
 });
 
+test('a page that was deleted after the backup comes back in a copy of its document', async () => {
+  const app = await appInUse();
+  const { zip } = await backUp(app);
+  const { pages } = await app.store.dispatch(openDocument(app.id));
+  await app.store.dispatch(deletePage(app.id, pages[0].id));
+
+  await restore(app, zip);
+
+  expect(titlesOn(app)).toEqual(['Biology', 'Biology (restored)', 'History']);
+});
+
 test('studying after the backup is kept, although it is no edit', async () => {
   const app = await appInUse();
   const { zip } = await backUp(app);
@@ -164,6 +176,23 @@ test('a document that is damaged in the backup is named, and the others are rest
   zip[zip.indexOf('%PDF') + 20] ^= 1;
 
   expect(await restore(await freshApp(), zip)).toMatchObject({ addedCount: 1, damagedTitles: ['Biology'] });
+});
+
+test('a signature that is damaged in the backup does not cost the documents', async () => {
+  const zip = rezip(
+    (await backUp(await appInUse())).zip,
+    ({ 'signatures/mine.png': _lost, ...rest }) => rest,
+  );
+
+  expect(await restore(await freshApp(), zip)).toMatchObject({ addedCount: 2, damagedSignatureCount: 1 });
+});
+
+test('a signature whose image is lost does not stop a backup', async () => {
+  const app = await appInUse();
+  const { files } = app.phone.disk;
+  await files.remove(files.libraryUri('signatures/mine.png'));
+
+  expect(await backUp(app)).toMatchObject({ documentCount: 2 });
 });
 
 test('a cancelled restore leaves the library as it was', async () => {

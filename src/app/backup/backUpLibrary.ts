@@ -41,7 +41,7 @@ export function backUpLibrary(options: TransferOptions): AppThunk<Promise<Backup
 }
 
 function addLibrary(archive: ArchiveWriter): AppThunk<Promise<BackupContents>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { files }) => {
     const documents: DocumentHeading[] = [];
     const damagedTitles: string[] = [];
     for (const { id, title } of selectCards(getState())) {
@@ -51,7 +51,10 @@ function addLibrary(archive: ArchiveWriter): AppThunk<Promise<BackupContents>> {
     }
 
     const signatures = selectSignatures(getState());
-    for (const { imageUri } of signatures) await archive.addFile(imageUri);
+    for (const { imageUri } of signatures) {
+      const isLost = (await files.sizeOf(files.libraryUri(imageUri))) === null;
+      if (!isLost) await archive.addFile(imageUri);
+    }
 
     const settings = settingsSchema.parse(selectSettings(getState()));
     const manifest: Manifest = { version: FORMAT_VERSION, documents, signatures, settings };
@@ -68,7 +71,8 @@ function addDocument(archive: ArchiveWriter, id: string): AppThunk<Promise<Docum
       if (!document) return null;
       await archive.addRecord(recordNameOf(id), document);
       for (const path of filesOf(document)) await archive.addFile(path);
-      return { id, title: document.title, updatedAt: document.updatedAt };
+      const { title, updatedAt, pages } = document;
+      return { id, title, updatedAt, pageIds: pages.map((page) => page.id) };
     });
 }
 

@@ -14,7 +14,12 @@ export function recordNameOf(documentId: string): string {
   return `${folderOf(documentId)}/document.json`;
 }
 
-const headingSchema = z.object({ id: z.string(), title: z.string(), updatedAt: z.iso.datetime() });
+const headingSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  updatedAt: z.iso.datetime(),
+  pageIds: z.array(z.string()),
+});
 export type DocumentHeading = z.infer<typeof headingSchema>;
 
 export const manifestSchema = z.object({

@@ -41,7 +41,7 @@ export async function readArchive<Result>(
 function byLibraryPath(listed: ZipEntry[]): Map<string, ZipEntry> {
   const entries = listed.map((entry) => ({ ...entry, name: entry.name.replaceAll('\\', '/') }));
   const manifest = entries.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST_NAME}`));
-  if (!manifest) throw refusal('foreign');
+  if (!manifest) throw refusal(entries.some(({ name }) => name.endsWith('.zip')) ? 'wrapped' : 'foreign');
   if (entries.some(({ name }) => ESCAPING_PATH.test(name))) throw refusal('unsafe');
 
   const root = manifest.name.slice(0, -MANIFEST_NAME.length);

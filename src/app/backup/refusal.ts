@@ -3,6 +3,7 @@ import { DamagedDataError } from '../core/storedRecord';
 
 const REASONS = {
   foreign: 'This file isn’t a Dogear backup.',
+  wrapped: 'This zip holds another zip. Unpack it, then choose the backup inside.',
   cutOff: 'This file is incomplete. Copy or download the backup again.',
   damaged: 'This backup is damaged.',
   unsupported: 'This zip has a password or an unusual format. Choose the file that Dogear made.',

@@ -5,6 +5,7 @@ import { DamagedDataError, FORMAT_VERSION } from '../core/storedRecord';
 import { deleteDocument } from '../documents/deleteDocument';
 import { folderOf } from '../documents/documentFiles';
 import { DEFAULT_SETTINGS, selectSettings, type Settings, settingsChanged } from '../settings/settingsSlice';
+import { selectSignatures } from '../signatures/signaturesSlice';
 import { type DocumentHeading, type Manifest, MANIFEST_NAME, manifestSchema } from './format';
 import { type ArchiveReader, readArchive } from './readArchive';
 import { refusal } from './refusal';
@@ -12,22 +13,23 @@ import { chooseRestoredId, type Restoration, restoreDocument } from './restoreDo
 import { withRestoredSignatures } from './restoreSignatures';
 import { beginTransfer, type TransferOptions } from './transfer';
 
-/** What became of a backup's documents. */
+/** What became of a backup's contents. */
 export type RestoreReport = {
   addedCount: number;
-  /** Those of the added ones that stand next to an older or damaged version. */
+  /** Those of the added ones that stand next to the library's own version. */
   copyCount: number;
-  /** The library had them already, as new or newer. */
+  /** The library had them already, as new or newer and with all their pages. */
   keptCount: number;
   /** Damaged in the backup. One bad byte should not cost the user the others. */
   damagedTitles: string[];
+  damagedSignatureCount: number;
 };
 
 type WantedDocument = DocumentHeading & { restoredId: string };
 
 /** Adds to the library what it lacks of a backup. A rejection leaves the library as it was. */
 export function restoreBackup(uri: FileUri, options: TransferOptions): AppThunk<Promise<RestoreReport>> {
-  return (dispatch, _getState, { files }) =>
+  return (dispatch, getState, { files }) =>
     readArchive(files, uri, async (archive) => {
       const { documents, signatures, settings } = await readManifest(archive);
       const wanted = await dispatch(chooseDocuments(documents));
@@ -41,11 +43,13 @@ export function restoreBackup(uri: FileUri, options: TransferOptions): AppThunk<
       );
       dispatch(restoreSettings(settings));
 
+      const signatureIds = selectSignatures(getState()).map(({ id }) => id);
       return {
         addedCount: added.length,
         copyCount: added.filter(({ id, restoredId }) => restoredId !== id).length,
         keptCount: documents.length - wanted.length,
         damagedTitles: wanted.filter((document) => !added.includes(document)).map(({ title }) => title),
+        damagedSignatureCount: signatures.filter(({ id }) => !signatureIds.includes(id)).length,
       };
     });
 }

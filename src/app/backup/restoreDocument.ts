@@ -19,20 +19,27 @@ const COPY_SUFFIX = ' (restored)';
 export type Restoration = { archive: ArchiveReader; countBytes: CountBytes };
 
 /**
- * The id that a backup's document gets here, or null when the library has it already, as new or newer.
- * Nothing is ever replaced, because an older version may hold work that the backup lacks. So next to an older
- * or damaged version it becomes a copy, whose id is the same each time that this backup is restored.
+ * The id that a backup's document gets here, or null when the library has no use for it. Nothing is ever
+ * replaced, because either version may hold work that the other lacks.
  */
-export function chooseRestoredId({ id, updatedAt }: DocumentHeading): AppThunk<Promise<string | null>> {
+export function chooseRestoredId(heading: DocumentHeading): AppThunk<Promise<string | null>> {
   return async (_dispatch, getState, services) => {
+    const { id, updatedAt } = heading;
     checkPlainName(id);
-    for (const candidate of [id, `${id}-${Date.parse(updatedAt)}`]) {
-      if (!selectCard(getState(), candidate)) return candidate;
-      const own = await services.writeQueue(() => readIntactDocument(services, candidate));
-      if (own && own.updatedAt >= updatedAt) break;
-    }
-    return null;
+    if (!selectCard(getState(), id)) return id;
+
+    const own = await services.writeQueue(() => readIntactDocument(services, id));
+    if (own && supersedes(own, heading)) return null;
+
+    // The same each time, so that restoring a backup twice adds one copy.
+    const copyId = `${id}-${Date.parse(updatedAt)}`;
+    return selectCard(getState(), copyId) ? null : copyId;
   };
+}
+
+function supersedes(own: Document, { updatedAt, pageIds }: DocumentHeading): boolean {
+  const ownPageIds = new Set(own.pages.map((page) => page.id));
+  return own.updatedAt >= updatedAt && pageIds.every((pageId) => ownPageIds.has(pageId));
 }
 
 /** Adds a backup's document to the library as `restoredId`. A rejection leaves nothing behind. */

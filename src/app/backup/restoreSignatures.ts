@@ -1,5 +1,6 @@
 import { ignoreFailure } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
+import { DamagedDataError } from '../core/storedRecord';
 import { deleteSignature } from '../signatures/deleteSignature';
 import { addSignature } from '../signatures/saveSignature';
 import { selectSignatures, type Signature } from '../signatures/signaturesSlice';
@@ -18,7 +19,8 @@ export function withRestoredSignatures<Result>(
     try {
       for (const signature of signatures.filter(({ id }) => !ownIds.includes(id))) {
         checkPlainName(signature.id);
-        added.push(await dispatch(addSignature(signature, await archive.readBytes(signature.imageUri))));
+        const png = await readUnlessDamaged(archive, signature.imageUri);
+        if (png) added.push(await dispatch(addSignature(signature, png)));
       }
       return await work();
     } catch (error) {
@@ -26,4 +28,13 @@ export function withRestoredSignatures<Result>(
       throw error;
     }
   };
+}
+
+async function readUnlessDamaged(archive: ArchiveReader, path: string): Promise<Uint8Array | null> {
+  try {
+    return await archive.readBytes(path);
+  } catch (error) {
+    if (error instanceof DamagedDataError) return null;
+    throw error;
+  }
 }

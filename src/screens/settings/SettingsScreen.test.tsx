@@ -82,7 +82,6 @@ test('a backup that was saved to a folder leaves no copy in the cache', async ()
   await tap('Back up library');
   await tap('Save');
   await screen.findByText('Backup saved');
-  await tap('Close');
 
   await waitFor(() => expect(phone.disk.listFiles().join()).not.toContain('.zip'));
 });

@@ -34,7 +34,12 @@ export default function BackupSheet({ backup, onClose }: BackupSheetProps): Reac
   const showToast = useToast();
   const confirm = useConfirm();
   const wasShared = useRef(false);
-  const wasSaved = useRef(false);
+
+  function close(): void {
+    // The app that it was shared with may still be reading it. Then it goes at the next launch.
+    if (!wasShared.current) dispatch(discardBackup()).catch(ignoreFailure);
+    onClose();
+  }
 
   const share = useAction(async () => {
     wasShared.current = true;
@@ -43,16 +48,13 @@ export default function BackupSheet({ backup, onClose }: BackupSheetProps): Reac
 
   const save = useAction(async () => {
     if (!(await sharing.saveToFolder(backup.uri, 'zip'))) return;
-    wasSaved.current = true;
     showToast('Backup saved');
+    close();
   }, 'Couldn’t save the backup there. Try another folder.');
 
   async function handleClose(): Promise<void> {
     if (save.isBusy) return;
-    if (!wasShared.current && !wasSaved.current && !(await confirm(DISCARD_QUESTION))) return;
-    // The app that it was shared with may still be reading it. Then it goes at the next launch.
-    if (!wasShared.current) dispatch(discardBackup()).catch(ignoreFailure);
-    onClose();
+    if (wasShared.current || (await confirm(DISCARD_QUESTION))) close();
   }
 
   const actions = (

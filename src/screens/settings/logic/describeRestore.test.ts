@@ -1,6 +1,6 @@
 import { describeRestore } from './describeRestore';
 
-const NOTHING = { addedCount: 0, copyCount: 0, keptCount: 0, damagedTitles: [] };
+const NOTHING = { addedCount: 0, copyCount: 0, keptCount: 0, damagedTitles: [], damagedSignatureCount: 0 };
 
 test('a restore that left a document out is not called restored', () => {
   expect(describeRestore({ ...NOTHING, addedCount: 2, damagedTitles: ['Maths'] }).title).toBe(

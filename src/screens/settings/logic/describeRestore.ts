@@ -3,13 +3,14 @@ import type { Report } from '../../../components/imports/importReport';
 import { countOf } from '../../../lib/amounts';
 
 export function describeRestore(report: RestoreReport): Report {
-  const { addedCount, copyCount, keptCount, damagedTitles } = report;
+  const { addedCount, copyCount, keptCount, damagedTitles, damagedSignatureCount } = report;
   const paragraphs = [
     addedCount > 0 && `Added ${countOf(addedCount, 'document')} to your library.`,
     copyCount > 0 &&
-      `This phone has an older or damaged version of ${countOf(copyCount, 'document')}. Both versions are kept, and the backup’s is marked “(restored)”.`,
-    keptCount > 0 && `Skipped ${countOf(keptCount, 'document')} that you already have, as new or newer.`,
+      `This phone has a different version of ${countOf(copyCount, 'document')}. Both versions are kept, and the backup’s is marked “(restored)”.`,
+    keptCount > 0 && `Skipped ${countOf(keptCount, 'document')} that you already have.`,
     damagedTitles.length > 0 && `Damaged in this backup, and left out: ${quoteTitles(damagedTitles)}.`,
+    damagedSignatureCount > 0 && `Left out ${countOf(damagedSignatureCount, 'damaged signature')}.`,
   ];
   return {
     title: titleOf(report),
