@@ -50,7 +50,8 @@ export async function printText(job: PrintJob, pdf: PDFDocument, blocks: Markup[
 async function fontCss({ files, fontFiles }: PrintJob, text: string): Promise<string> {
   async function fontFace(family: string, weight: string, face: FontName): Promise<string> {
     const source = `data:font/ttf;base64,${await files.readBase64(await fontFiles.locate(face))}`;
-    return `@font-face { font-family: 'Dogear ${family}'; font-weight: ${weight}; src: url(${source}) }`;
+    // Without `swap`, an engine that prints before a font is decoded leaves its text out.
+    return `@font-face { font-family: 'Dogear ${family}'; font-weight: ${weight}; font-display: swap; src: url(${source}) }`;
   }
   const faces = FAMILIES.filter(({ letters }) => letters.test(text)).flatMap(({ name, regular, bold }) => [
     fontFace(name, 'normal', regular),

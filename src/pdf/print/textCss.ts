@@ -14,7 +14,8 @@ body {
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
-h1 { font-size: 24pt; line-height: 1.25 }
+h1 { font-size: 22pt; line-height: 1.25 }
+h1.long { font-size: 14pt }
 h2 { font-size: 12pt; color: ${colors.primary}; margin: 22pt 0 8pt; page-break-after: avoid }
 p { white-space: pre-wrap; margin-bottom: 9pt }
 p.arabic, p.devanagari { font-size: 1.1em }
@@ -22,7 +23,7 @@ p.arabic, p.devanagari { font-size: 1.1em }
 .devanagari { line-height: ${scriptFaces.devanagari.lineHeightRatio} }
 .quiet { color: ${colors.supporting} }
 
-header { border-bottom: 1pt solid ${colors.divider}; padding-bottom: 14pt; margin-bottom: 20pt }
+header { border-bottom: 1pt solid ${colors.divider}; padding-bottom: 10pt; margin-bottom: 16pt }
 header .quiet { margin-top: 4pt }
 .eyebrow { font-weight: bold; color: ${colors.primary}; margin-bottom: 4pt }
 .notice { color: ${colors.warning}; background: ${colors.warningTint}; border-radius: 8pt; padding: 8pt 12pt; margin-bottom: 16pt }
@@ -36,13 +37,13 @@ header .quiet { margin-top: 4pt }
   flex: none; width: 20pt; margin-inline-end: 10pt; border-radius: 10pt; text-align: center;
   font-size: 8.5pt; line-height: 20pt; font-weight: bold; color: ${colors.badge}; background: ${colors.tint};
 }
-.question { margin-bottom: 14pt; page-break-inside: avoid }
-.options .item { margin: 1pt 0 0 }
+.question { margin-bottom: 10pt; page-break-inside: avoid }
+.options .item { margin: 0 }
 .options .marker {
-  width: 16pt; line-height: 14.5pt; font-size: 7.5pt; margin-inline-end: 8pt;
+  width: 15pt; line-height: 13.5pt; font-size: 7.5pt; margin-inline-end: 8pt;
   color: ${colors.supporting}; background: none; border: 0.75pt solid ${colors.muted};
 }
-.blanks { display: flex; margin: 24pt 0 22pt; color: ${colors.supporting} }
+.blanks { display: flex; margin: 18pt 0 16pt; color: ${colors.supporting} }
 .blanks div { flex: 2; border-bottom: 0.75pt solid ${colors.muted}; margin-right: 16pt }
 .blanks div:first-child { flex: 4 }
 .blanks div:last-child { flex: 1.5; margin: 0 }

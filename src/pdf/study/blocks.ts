@@ -2,11 +2,17 @@ import { chunkText } from '../../lib/chunkText';
 import { mainScript, textDirection } from '../../lib/textDirection';
 import { markup, type Markup } from '../print/markup';
 
+const LONG_TITLE_LENGTH = 40;
+
+export function headline(title: string): Markup {
+  return markup`<h1 class="${mainScript(title)} ${title.length > LONG_TITLE_LENGTH && 'long'}"><bdi>${title}</bdi></h1>`;
+}
+
 /** The top of a section's first sheet. */
 export function heading(eyebrow: string, title: string, detail: string): Markup {
   return markup`<header>
     <div class="eyebrow"><bdi>${eyebrow}</bdi></div>
-    <h1 class="${mainScript(title)}"><bdi>${title}</bdi></h1>
+    ${headline(title)}
     <div class="quiet">${detail}</div>
   </header>`;
 }

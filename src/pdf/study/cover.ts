@@ -1,6 +1,6 @@
-import { mainScript } from '../../lib/textDirection';
 import { colors } from '../../styles/theme';
 import { markup, type Markup } from '../print/markup';
+import { headline } from './blocks';
 
 type Cover = {
   title: string;
@@ -8,8 +8,6 @@ type Cover = {
   contents: { name: string; pageNumber: number }[];
   attachmentNames: string[];
 };
-
-const LONG_TITLE_LENGTH = 60;
 
 const FOLDED_CORNER = markup`<svg viewBox="0 0 84 84">
   <path d="M-1 -1H85V85Z" fill="${colors.card}" />
@@ -21,7 +19,7 @@ export function coverBlocks({ title, date, contents, attachmentNames }: Cover): 
     ${FOLDED_CORNER}
     <div class="brand">Dogear</div>
     <div class="eyebrow">Study pack</div>
-    <h1 class="${mainScript(title)} ${title.length > LONG_TITLE_LENGTH && 'long'}"><bdi>${title}</bdi></h1>
+    ${headline(title)}
     <div>${date}</div>
   </div>`;
   const sections = contents.map(
