@@ -1,7 +1,7 @@
 import { enclose, grow, heightOf, widthOf } from '../box';
 import { clamp, quantile, weightedMedian } from '../numbers';
 import { isSolidDot, type Blob } from '../picture/blobs';
-import { shadeOfFrame } from '../picture/ground';
+import { DEEPEST_SHADE, shadeOfFrame } from '../picture/ground';
 import { hasWords } from '../picture/print';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
 import type { InkLayer, Survey } from '../picture/survey';
@@ -20,7 +20,6 @@ type Tone = 'main' | 'reversed';
 
 /** Against the darkness of the page's print. Writing that shows through from the back is fainter. */
 const FAINTEST_PHRASE = 0.36;
-const DEEPEST_SHADE = 0.2;
 /** More than a newspaper page has words. The dots of a printed photo would otherwise take minutes. */
 const MOST_CHAINS = 2500;
 /** Where to look for bare ground around a chain, in its heights, and how much of it must be bare. */
@@ -84,7 +83,5 @@ export function findPhrases(survey: Survey, sheet: Sheet): Phrase[] {
   const headings = reversed.filter(
     (phrase) => phrase.blobs.length > 1 && heightOf(phrase) > survey.main.print.size / 2,
   );
-  return [...findPhrasesOfTone(survey, 'main', sheet), ...headings].filter(
-    (phrase) => phrase.shade < DEEPEST_SHADE,
-  );
+  return [...findPhrasesOfTone(survey, 'main', sheet), ...headings];
 }

@@ -9,13 +9,16 @@ export interface PhotoAndPaper {
   paper: GreyImage;
 }
 
+/** Against the darkness of the ink. Ground with a deeper shade is not bare paper. */
+export const DEEPEST_SHADE = 0.2;
+
 /** In pixels, between the spots that are looked at. */
 const STRIDE = 8;
 const FEWEST_SPOTS = 8;
 
 /**
- * How much the top and bottom of `frame` differ from the paper between them, out of 255, over `share` of their length.
- * Writing has bare paper around it. Wood grain and the holes in letters do not.
+ * How much the top and bottom of `frame` differ from the paper between them, out of 255, over `share` of
+ * their length. Writing has bare paper around it. Wood grain and the holes in letters do not.
  */
 export function shadeOfFrame(
   { photo, paper }: PhotoAndPaper,

@@ -2,7 +2,7 @@ import { grow, heightOf, widthOf } from '../box';
 import { sum, weightedMedian } from '../numbers';
 import { findBlobs, isSolidDot, type Blob } from './blobs';
 import type { GreyImage } from './greyImage';
-import { shadeOfFrame, type PhotoAndPaper } from './ground';
+import { DEEPEST_SHADE, shadeOfFrame, type PhotoAndPaper } from './ground';
 
 /** What the page's ordinary writing looks like, whichever way it runs. */
 export interface Print {
@@ -20,8 +20,7 @@ export const LARGEST_LETTER = 250;
 const LONGEST_LETTER = 8;
 /** Frames and outlines fill less of their box than this. */
 const THINNEST_FILL = 0.12;
-/** Of the ground around a letter, against its ink. */
-const DEEPEST_SHADE = 0.2;
+/** In pixels. A larger blob counts for no more, so that a few pictures cannot outvote the letters. */
 const FULL_WEIGHT_SIZE = 40;
 
 const shorterSide = (blob: Blob): number => Math.min(widthOf(blob), heightOf(blob));

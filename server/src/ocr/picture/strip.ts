@@ -5,7 +5,6 @@ import { toPhoto, type Sheet } from './sheet';
 import type { InkLayer, Survey } from './survey';
 
 // In the strip's pixels.
-/** The height that Tesseract's networks read a line at. */
 const STRIP_HEIGHT = 48;
 const MARGIN_ABOVE = 7;
 const WRITING_HEIGHT = STRIP_HEIGHT - 2 * MARGIN_ABOVE;

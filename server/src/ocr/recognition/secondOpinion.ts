@@ -5,6 +5,7 @@ import { sliceStrip } from '../picture/strip';
 import { guessLanguage, isLatin, oneLanguagePerScript } from './languages';
 import { confidenceOf, recognise, textOf, type Word } from './tesseract';
 
+// Confidences.
 const DOUBTFUL = 0.7;
 const SURE = 0.8;
 /** What another script must win by. */
