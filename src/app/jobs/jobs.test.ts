@@ -113,7 +113,16 @@ test('a refusal shows the service’s reason', async () => {
   expect(job()).toMatchObject({ status: 'failed', error: 'The daily limit has been reached.' });
 });
 
-test('three requests run at once, and progress counts the finished ones', async () => {
+test('three requests run at once', async () => {
+  phone.ai.hold();
+  start(TEN_PARTS);
+
+  await pass(0);
+
+  expect(sent()).toEqual(['a', 'b', 'c']);
+});
+
+test('progress counts the finished requests', async () => {
   phone.ai.delayMs = 1000;
   start(TEN_PARTS);
 

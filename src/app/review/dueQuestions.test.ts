@@ -133,14 +133,16 @@ describe('an exam', () => {
 });
 
 describe('progress', () => {
-  test('counts the known questions, and names the page of the missed one', async () => {
+  test('counts the known questions', async () => {
     const { saved } = await afterOneQuiz();
 
-    expect(progressOf(await saved())).toMatchObject({
-      questionCount: 5,
-      knownCount: 4,
-      missedPages: [{ number: 1, missedCount: 1 }],
-    });
+    expect(progressOf(await saved())).toMatchObject({ questionCount: 5, knownCount: 4 });
+  });
+
+  test('names the page of a missed question', async () => {
+    const { saved } = await afterOneQuiz();
+
+    expect(progressOf(await saved()).missedPages).toMatchObject([{ number: 1, missedCount: 1 }]);
   });
 
   test('names no page that has been deleted', async () => {

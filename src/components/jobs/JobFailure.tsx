@@ -9,7 +9,7 @@ import Text from '../common/Text';
 
 type JobFailureProps = {
   reason: string;
-  note: string | null;
+  note: string;
   canRetry: boolean;
   onRetry: () => void;
   onDismiss: () => void;
@@ -28,11 +28,9 @@ export default function JobFailure({
         <Text variant="label" tone="danger">
           {reason}
         </Text>
-        {note !== null && (
-          <Text variant="caption" tone="supporting">
-            {note}
-          </Text>
-        )}
+        <Text variant="caption" tone="supporting">
+          {note}
+        </Text>
       </View>
       <Button
         label="Retry"

@@ -51,7 +51,9 @@ export default function JobStatus({
     <>
       <JobFailure
         reason={error}
-        note={isPartlyDone ? `${finishedSteps} of ${totalSteps} ${unit} done` : null}
+        note={
+          isPartlyDone ? `${activity}: ${finishedSteps} of ${totalSteps} ${unit} done` : `${activity} stopped`
+        }
         canRetry={canRetry}
         onRetry={() => void dispatch(definition.retry(documentId))}
         onDismiss={() => void dispatch(forgetJob(id))}

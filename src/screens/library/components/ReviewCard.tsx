@@ -15,7 +15,7 @@ export default function ReviewCard(): ReactElement | null {
     <ReminderCard
       icon={GraduationCap}
       title={`${countOf(dueCount, 'question')} to review`}
-      message="From the quizzes you’ve taken"
+      message="From your quizzes"
       onPress={() => navigation.navigate('Review')}
     />
   );
