@@ -11,6 +11,7 @@ import { importFromFiles } from '../helpers/libraryActions';
 import { openApp, tap } from '../helpers/openApp';
 import { attachmentsOf, bookmarksOf, buildPdf, largestOffset, pageTextsOf } from '../helpers/pdfs';
 import { addNotes } from '../helpers/studying';
+import { addDocument } from '../helpers/testDocuments';
 
 let phone, printToFile, store, notes;
 
@@ -28,7 +29,7 @@ async function openDocument() {
 async function openExport(mode = 'PDF') {
   await openDocument();
   await tap('Export');
-  await tap(mode, 'radio');
+  await tap(mode, 'tab');
 }
 
 async function editFirstPage(...buttons: string[]) {
@@ -110,6 +111,17 @@ test('the pack offers to read a cropped page again', async () => {
   expect(await screen.findByText('From 2 pages')).toBeVisible();
 });
 
+test('Export offers to make an unread scan searchable', async () => {
+  await addDocument(store, { title: 'Worksheet' });
+  await openApp(phone);
+  await tap('Worksheet');
+  await tap('Export');
+
+  await tap('Extract text');
+
+  expect(await screen.findByText('On 1 of 1 scan')).toBeVisible();
+});
+
 test('a phone in the United States saves on Letter paper', async () => {
   phone.locale = { languageTag: 'en-US', regionCode: 'US' };
   await openExport();
@@ -127,9 +139,9 @@ test('a quiz handout is a student’s copy and a separate key', async () => {
   await tap('Quiz', 'tab');
   await tap(/handout/i);
 
-  const copy = await share();
+  const copy = await share('Share student copy');
   await tap('Answer key', 'tab');
-  const key = await share();
+  const key = await share('Share answer key');
 
   expect((await pageTextsOf(copy.bytes)).join()).not.toContain(explanation);
   expect((await pageTextsOf(key.bytes)).join()).toContain(explanation);

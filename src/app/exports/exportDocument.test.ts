@@ -104,13 +104,21 @@ describe('a page’s text', () => {
 });
 
 describe('the kept PDF', () => {
-  test('is used again without printing, under the document’s new title', async () => {
-    const { store, id, printToFile, run } = await launch();
+  test('is used again without printing', async () => {
+    const { printToFile, run } = await launch();
+    await run();
+
+    await run();
+
+    expect(printToFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('takes the document’s new title', async () => {
+    const { store, id, run } = await launch();
     const { bytes } = await run();
     await store.dispatch(renameDocument(id, 'Cells 1/2'));
 
     expect(await run()).toMatchObject({ name: 'Cells 1.2.pdf', bytes });
-    expect(printToFile).toHaveBeenCalledTimes(1);
   });
 
   test('is built again once a page has been read', async () => {

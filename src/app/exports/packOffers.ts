@@ -32,7 +32,7 @@ export function packOffersOf(document: Document, textHash: string | null): Recor
     translations: studyOffer(translations, [...languages].join(', '), 'No translations yet'),
     quiz: studyOffer(quizzes, `${countOf(questionCount, 'question')}, with answers`, 'No quiz yet'),
     originals: hasDeletedPages
-      ? { state: 'stale', description: 'With the pages that you deleted' }
+      ? { state: 'stale', description: 'With pages you deleted or replaced' }
       : offer(pdfs, `${countOf(pdfs.length, 'file')}, attached`, 'None imported'),
   };
 }

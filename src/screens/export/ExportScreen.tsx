@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import type { Document } from '../../app/documents/records';
 import type { ExportRequest } from '../../app/exports/exportRequest';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
-import ChipRow from '../../components/common/ChipRow';
 import Screen from '../../components/common/Screen';
+import SegmentedTabs from '../../components/common/SegmentedTabs';
 import Text from '../../components/common/Text';
 import DocumentGate from '../../components/documents/DocumentGate';
+import ExtractionStatus from '../../components/text/ExtractionStatus';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import OutdatedTextNotice from './components/OutdatedTextNotice';
 import PackPartRows from './components/PackPartRows';
@@ -24,10 +24,7 @@ const MODES: { value: Mode; label: string }[] = [
 
 const WORDING: Record<Mode, { about: string; action: string }> = {
   pdf: { about: 'Every page in order, with its edits.', action: 'Create PDF' },
-  pack: {
-    about: 'One PDF with a cover and a section for each part that you tick.',
-    action: 'Create study pack',
-  },
+  pack: { about: 'One PDF, with a section for each part.', action: 'Create study pack' },
 };
 
 export default function ExportScreen({ route }: RouteProps<'Export'>): ReactElement {
@@ -44,26 +41,31 @@ function ExportChoices({ document }: { document: Document }): ReactElement {
   const parts = usePackParts(document);
   const request: ExportRequest = mode === 'pdf' ? { kind: 'pdf' } : { kind: 'pack', parts: parts.ticked };
   const contents = mode === 'pdf' ? document.pages : parts.ticked;
+  // Imported pages keep their own size.
+  const usesPaper = mode === 'pack' || document.pages.some((page) => page.kind === 'image');
 
   return (
     <Screen
       title="Export"
       subtitle={document.title}
       footer={
-        <Button
-          label={WORDING[mode].action}
-          isDisabled={contents.length === 0}
-          onPress={() => navigation.navigate('ExportResult', { documentId: document.id, request })}
-        />
+        <>
+          <ExtractionStatus documentId={document.id} />
+          <Button
+            label={WORDING[mode].action}
+            isDisabled={contents.length === 0}
+            onPress={() => navigation.navigate('ExportResult', { documentId: document.id, request })}
+          />
+        </>
       }
     >
-      <Card>
-        <ChipRow label="What to export" options={MODES} value={mode} onChange={setMode} />
-        <Text tone="supporting">{WORDING[mode].about}</Text>
-      </Card>
+      <SegmentedTabs options={MODES} value={mode} onChange={setMode} />
+      <Text tone="supporting" isCentered>
+        {WORDING[mode].about}
+      </Text>
       <OutdatedTextNotice document={document} />
       {mode === 'pdf' ? <PdfContents document={document} /> : <PackPartRows {...parts} />}
-      <PaperRow />
+      {usesPaper && <PaperRow />}
     </Screen>
   );
 }

@@ -33,6 +33,8 @@ export default function FinishedExport({
   const [shownUri, setShownUri] = useState<string>();
   const file = files.find(({ uri }) => uri === shownUri) ?? files[0];
   const tabs = files.map(({ uri, label }) => ({ value: uri, label }));
+  // So that nobody sends the class the answers by mistake.
+  const shareLabel = files.length > 1 ? `Share ${file.label.toLowerCase()}` : 'Share';
   const listsOriginals =
     request.kind === 'pack' ? request.parts.includes('originals') : request.kind === 'pdf';
 
@@ -53,7 +55,7 @@ export default function FinishedExport({
       footer={
         <ButtonRow>
           <Button label="Save" variant="secondary" icon={Download} isBusy={save.isBusy} onPress={save.run} />
-          <Button label="Share" icon={Share} onPress={share.run} />
+          <Button label={shareLabel} icon={Share} onPress={share.run} />
         </ButtonRow>
       }
     >

@@ -22,7 +22,7 @@ export default function OriginalRows({ document }: OriginalRowsProps): ReactElem
   return (
     <RowGroup title="Original PDFs">
       {document.pdfs.map((pdf) => (
-        <Row key={pdf.id} label={pdf.name} icon={Paperclip}>
+        <Row key={pdf.id} label={pdf.name} description="Without your changes" icon={Paperclip}>
           <Button
             label="Share"
             accessibilityLabel={`Share ${pdf.name}`}

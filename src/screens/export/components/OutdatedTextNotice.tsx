@@ -6,14 +6,13 @@ import type { Document } from '../../../app/documents/records';
 import { extractionJob } from '../../../app/text/extractText';
 import { isTextOutdated } from '../../../app/text/pageStates';
 import Notice from '../../../components/common/Notice';
-import JobStatus from '../../../components/jobs/JobStatus';
 import { useCanStart } from '../../../components/jobs/useCanStart';
 import { useReExtract } from '../../../components/text/useReExtract';
 import { countOf } from '../../../lib/amounts';
 
 type OutdatedTextNoticeProps = { document: Document };
 
-const LEFT_OUT = 'It was read before you cropped or straightened, so it is left out.';
+const LEFT_OUT = 'It was read before the last crop or straightening, so it is left out.';
 
 /** Offers to read again the pages whose text an export would leave out. Nothing when there are none. */
 export default function OutdatedTextNotice({ document }: OutdatedTextNoticeProps): ReactElement | null {
@@ -24,14 +23,11 @@ export default function OutdatedTextNotice({ document }: OutdatedTextNoticeProps
   if (outdated.length === 0) return null;
 
   return (
-    <>
-      <Notice
-        kind="outdated"
-        title={`Outdated text on ${countOf(outdated.length, 'page')}`}
-        message={isOnline ? LEFT_OUT : `${LEFT_OUT} Re-extract needs a connection.`}
-        action={{ label: 'Re-extract', isDisabled: !canStart, onPress: () => reExtract(outdated) }}
-      />
-      <JobStatus job={extractionJob} documentId={document.id} activity="Extracting text" unit="pages" />
-    </>
+    <Notice
+      kind="outdated"
+      title={`Outdated text on ${countOf(outdated.length, 'page')}`}
+      message={isOnline ? LEFT_OUT : `${LEFT_OUT} Re-extract needs a connection.`}
+      action={{ label: 'Re-extract', isDisabled: !canStart, onPress: () => reExtract(outdated) }}
+    />
   );
 }
