@@ -11,9 +11,9 @@ export const WHOLE_QUAD: Quad = [
 /** A phone's main camera (28 mm in full-frame terms), as a share of the photo's diagonal. */
 const USUAL_FOCAL_LENGTH = 0.65;
 /** How far from square, as a cosine, a page's corner comes out through curl and misplaced corners alone. */
-const CORNER_NOISE = 0.03;
+const CORNER_NOISE = 0.05;
 const MIN_ZOOM = 0.7;
-const MAX_ZOOM = 3;
+const MAX_ZOOM = 2;
 
 export function mapQuad([a, b, c, d]: Quad, move: (corner: Point) => Point): Quad {
   return [move(a), move(b), move(c), move(d)];

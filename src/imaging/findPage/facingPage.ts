@@ -8,11 +8,12 @@ import type { Scene } from './scene';
 const MAX_FACING_SHARE = 0.45;
 const COLUMNS = 36;
 const ROWS = 20;
+const MARGIN_ROWS = 2;
 const SAMPLES_IN_ROW = evenShares(4);
 /** In columns. */
 const VALLEY_RADIUS = 4;
 const MIN_VALLEY_SHARE = 0.55;
-const MIN_VALLEY_AT_ENDS = 0.5;
+const MIN_VALLEY_IN_MARGINS = 1;
 /** Below 1, because handwriting changes nearly as fast along its rows as across them. */
 const MIN_ROW_CONTRAST = 0.85;
 
@@ -59,14 +60,15 @@ function findBinding(scene: Scene, [start, end, farEnd, farStart]: Point[]): Lin
 
 /** For the straight path from one column of the first row to another of the last. */
 function shareInValley(valleys: number[][], first: number, last: number): number {
-  const slope = (last - first) / ROWS;
-  const start = first + slope / 2;
+  let inAll = 0;
+  let inMargins = 0;
+  for (let row = 0; row < ROWS; row++) {
+    const valley = valleys[row][Math.round(first + ((last - first) * (row + 0.5)) / ROWS)];
+    inAll += valley;
+    if (row < MARGIN_ROWS || row >= ROWS - MARGIN_ROWS) inMargins += valley;
+  }
   // A printed column stops at the margins.
-  const atEnds = valleys[0][Math.round(start)] + valleys[ROWS - 1][Math.round(last - slope / 2)];
-  if (atEnds < MIN_VALLEY_AT_ENDS) return 0;
-  let sum = 0;
-  for (let row = 0; row < ROWS; row++) sum += valleys[row][Math.round(start + slope * row)];
-  return sum / ROWS;
+  return inMargins < MIN_VALLEY_IN_MARGINS ? 0 : inAll / ROWS;
 }
 
 function valleysIn(row: number[]): number[] {

@@ -22,6 +22,8 @@ type Step = { along: number; depth: number; height: number };
 const STATIONS = 32;
 /** A step below this share of a side's usual one is not its rim. */
 const MIN_HEIGHT_SHARE = 0.25;
+/** The rim is blurred, and its outer half would show as a line of desk. */
+const INSET = 0.3;
 /** These two are in pixels of the detail. */
 const SEARCH_RADIUS = 8;
 const DISCOUNT_PER_PIXEL = 0.07;
@@ -98,5 +100,5 @@ function lineOutside(side: Line, rim: Point[]): Line {
     sumOf(rim, (point) => parabola(point) * depthInside(line, point)) /
     sumOf(rim, (point) => parabola(point) ** 2);
   const outermost = Math.min(...rim.map((point) => bow * parabola(point)));
-  return { ...line, ...pointAt(line, 0, outermost) };
+  return { ...line, ...pointAt(line, 0, outermost + INSET) };
 }
