@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'p-limit',
   'yocto-queue',
+  '@noble',
 ];
 
 const shared = {
