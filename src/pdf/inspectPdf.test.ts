@@ -47,12 +47,30 @@ test('stray bytes around a PDF do no harm', async () => {
 });
 
 describe('an encrypted PDF', () => {
-  test('just opens when it only has an owner password', async () => {
-    expect(await workingText(await locked({ ownerPassword: 'owner' }))).toBe('Secret notes');
-  });
-
   test('gives a working copy that needs no password', async () => {
     expect(await workingText(await locked({ userPassword: 'sésame' }), 'sésame')).toBe('Secret notes');
+  });
+
+  test.each(['RC4-128', 'AES-128', 'AES-256'])(
+    'just opens when it only has an owner password, with %s',
+    async (algorithm) => {
+      const bytes = await locked({ ownerPassword: 'owner', algorithm, allowWeakCryptography: true });
+
+      expect(await workingText(bytes)).toBe('Secret notes');
+    },
+  );
+
+  test('opens with a password whose letters PDF encodes in its own way', async () => {
+    const bytes = await locked({ userPassword: 'c\x9cur\xa0', algorithm: 'AES-128' });
+
+    expect(await workingText(bytes, 'cœur€')).toBe('Secret notes');
+  });
+
+  test('is not called damaged when it needs a certificate', async () => {
+    const text = strFromU8(await locked({ ownerPassword: 'owner' }), true);
+    const bytes = strToU8(text.replace('/Standard', '/Adobe.PubSec'), true);
+
+    await expect(inspectPdf(bytes)).rejects.toThrow('certificate');
   });
 
   test.each(['', 'wrong'])('asks again when the password is "%s"', async (password) => {

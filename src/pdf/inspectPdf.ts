@@ -11,7 +11,7 @@ import { strFromU8 } from 'fflate';
 import { ExplainedError } from '../lib/errors';
 import { rotateSize, toRotation, type Size } from '../lib/geometry';
 import { flattenForm } from './flattenForm';
-import { deleteKeys, dictAt, itemsAt, openPdf, savePdf, valueAt } from './pdfFile';
+import { deleteKeys, dictAt, itemsAt, openPdf, savePdf, valueAt, valuesIn } from './pdfFile';
 
 export type InspectedPdf = {
   /** In points, as a viewer shows each page: cropped and turned. */
@@ -23,9 +23,12 @@ export type InspectedPdf = {
 export class PasswordNeededError extends ExplainedError {}
 
 const DAMAGED_MESSAGE = 'This PDF is damaged and can’t be opened. Try saving or downloading it again.';
+const PROTECTED_MESSAGE =
+  'This PDF only opens with a certificate or its publisher’s app. Ask for an unprotected copy.';
 
 /** pdf-lib has no error class for these. */
 const PASSWORD_FAILURE = /NEEDS PASSWORD|Password incorrect/;
+const UNKNOWN_ENCRYPTION = /unknown encryption method|unsupported encryption algorithm/;
 
 /** Mail programs and web servers can leave bytes of their own before and after a PDF. */
 const MAX_STRAY_BYTES = 64 * 1024;
@@ -42,10 +45,14 @@ export async function inspectPdf(bytes: Uint8Array, password = ''): Promise<Insp
     const hadForm = flattenForm(pdf);
     return { pageSizes, workingCopy: isDecrypted || hadForm ? await savePdf(pdf) : null };
   } catch (error) {
-    if (error instanceof ExplainedError) throw error;
-    if (!PASSWORD_FAILURE.test(String(error))) throw new ExplainedError(DAMAGED_MESSAGE, { cause: error });
-    throw new PasswordNeededError(password === '' ? 'This PDF needs a password.' : 'That password is wrong.');
+    throw error instanceof ExplainedError ? error : explainFailure(error);
   }
+}
+
+function explainFailure(cause: unknown): ExplainedError {
+  if (PASSWORD_FAILURE.test(String(cause))) return new PasswordNeededError('This PDF needs its password.');
+  const message = UNKNOWN_ENCRYPTION.test(String(cause)) ? PROTECTED_MESSAGE : DAMAGED_MESSAGE;
+  return new ExplainedError(message, { cause });
 }
 
 /** pdf-lib would search a whole file for a header, and would open half a file without complaint. */
@@ -72,8 +79,7 @@ function checkPages(pdf: PDFDocument): void {
 
 function hasLostContent({ node }: PDFPage): boolean {
   const contents = itemsAt(node, 'Contents');
-  const pictures = dictAt(node.Resources(), 'XObject')?.values() ?? [];
-  const parts = [...contents, ...pictures.map((picture) => node.context.lookup(picture))];
+  const parts = [...contents, ...valuesIn(dictAt(node.Resources(), 'XObject'))];
   return contents.includes(undefined) || parts.some((part) => part instanceof PDFInvalidObject);
 }
 

@@ -2,10 +2,13 @@ import { PDFContext, PDFObjectParser, PDFRef, PDFString } from '@cantoo/pdf-lib'
 import fc from 'fast-check';
 import { strFromU8, strToU8 } from 'fflate';
 
+import { buildPdf, pageTextsOf } from '../../test/helpers/pdfs';
+
 const parserOf = (text) => PDFObjectParser.forBytes(strToU8(text, true), PDFContext.create());
 
 function parseStreamOfIndirectLength(contents, lineEnd = '\n') {
-  const parser = parserOf(`<< /Length 9 0 R >>\nstream\n${contents}${lineEnd}endstream\nendobj`);
+  const opening = lineEnd === '\r\n' ? 'stream\r\n' : 'stream\n';
+  const parser = parserOf(`<< /Length 9 0 R >>\n${opening}${contents}${lineEnd}endstream\nendobj`);
   return strFromU8(parser.parseObject().getContents(), true);
 }
 
@@ -15,6 +18,10 @@ test('a stream of indirect length ends in the right place, whatever its length',
     expect(parseStreamOfIndirectLength(parts.join(''), lineEnd)).toBe(parts.join(''));
   });
   fc.assert(endsRight, { seed: 1 });
+});
+
+test('a stream keeps a last byte that looks like half of a line end', () => {
+  expect(parseStreamOfIndirectLength('data\r')).toBe('data\r');
 });
 
 test('a stream can hold other streams', () => {
@@ -29,6 +36,16 @@ test('the word "stream" in a stream does not open another', () => {
 
 test('a stream that never ends is refused', () => {
   expect(() => parserOf('<< /Length 9 0 R >>\nstream\ncut off').parseObject()).toThrow();
+});
+
+test('an AES-256 key that is derived without Node’s crypto, as on a phone, is one that PDFium accepts', async () => {
+  jest.spyOn(process, 'getBuiltinModule').mockReturnValueOnce(undefined);
+
+  const bytes = await buildPdf(['Secret notes'], (pdf) =>
+    pdf.encrypt({ algorithm: 'AES-256', ownerPassword: 'owner' }),
+  );
+
+  expect(await pageTextsOf(bytes)).toEqual(['Secret notes']);
 });
 
 test('a decrypted string keeps its brackets and backslashes when it is written again', () => {
