@@ -3,11 +3,10 @@ import type { onRequestAsyncHookHandler } from 'fastify';
 import { Refusal } from '../refusal';
 import type { OcrLimits } from './limits';
 import { fileTooLarge, maxBodyBytes } from './upload';
-
-const RETRY_AFTER_SECONDS = 2;
+import { serverBusy, type WorkerPool } from './workerPool';
 
 /** Refuses a request before its body is read, so that a crowd costs no memory. */
-export function admitWithinLimits(limits: OcrLimits): onRequestAsyncHookHandler {
+export function admitWithinLimits(limits: OcrLimits, pool: WorkerPool): onRequestAsyncHookHandler {
   let freePlaces = limits.workers + limits.queueLength;
   let freeBytes = limits.bytesInProgress;
 
@@ -17,11 +16,7 @@ export function admitWithinLimits(limits: OcrLimits): onRequestAsyncHookHandler 
 
     const bytes = Number(request.headers['content-length'] ?? 0);
     if (bytes > maxBodyBytes(limits)) throw fileTooLarge();
-    if (freePlaces === 0 || bytes > freeBytes) {
-      throw new Refusal(429, 'The server is busy, so try again in a moment.', {
-        retryAfterSeconds: RETRY_AFTER_SECONDS,
-      });
-    }
+    if (freePlaces === 0 || bytes > freeBytes || pool.isBehind()) throw serverBusy();
 
     freePlaces -= 1;
     freeBytes -= bytes;

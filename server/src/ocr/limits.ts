@@ -11,6 +11,8 @@ export interface OcrLimits {
   bytesInProgress: number;
   fileBytes: number;
   pixels: number;
+  /** For a worker to become free. */
+  waitMs: number;
   pageMs: number;
 }
 
@@ -19,11 +21,12 @@ const workers = Math.min(availableParallelism(), 4);
 
 export const DEFAULT_OCR_LIMITS: OcrLimits = {
   workers,
-  // Short enough that the last in the queue is answered before the app gives up.
   queueLength: 5 * workers,
   bytesInProgress: 256 * MEGABYTE,
   // A page that the app cuts out of a PDF can be a little larger than the file was.
   fileBytes: MAX_PDF_BYTES + MEGABYTE,
   pixels: 64_000_000,
+  // Together, less than the app waits for an answer.
+  waitMs: 15_000,
   pageMs: 40_000,
 };

@@ -134,6 +134,14 @@ describe('limits', () => {
     expect([status, headers.get('retry-after')]).toEqual([429, '2']);
   });
 
+  test('a page that waits too long for a worker is told to try again', async () => {
+    const limited = await startLimited({ waitMs: 1 });
+
+    const responses = await Promise.all([limited.post({ image }), limited.post({ image })]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 429]);
+  });
+
   test('large uploads fill the queue sooner', async () => {
     const limited = await startLimited({ bytesInProgress: 100_000 });
     const hangUp = await holdPlace(limited, 99_000);

@@ -28,7 +28,7 @@ export async function ocrRoutes(server: FastifyInstance, options: OcrOptions): P
     limits: { files: 1, fields: 3, fileSize: limits.fileBytes, fieldSize: bodyLimit },
   });
 
-  server.addHook('onRequest', admitWithinLimits(limits));
+  server.addHook('onRequest', admitWithinLimits(limits, pool));
   server.post('/ocr', { bodyLimit }, async (request, reply): Promise<OcrReply> => {
     const startedAt = Date.now();
     const signal = closedSignal(reply);
