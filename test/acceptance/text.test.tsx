@@ -193,7 +193,18 @@ test('a page found sideways offers to turn it', async () => {
 
   await tap('Turn it');
 
-  await waitFor(() => expect(screen.queryByText('This page is sideways.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('This page is sideways.')).not.toBeOnTheScreen());
+});
+
+test('several pages found sideways are turned at once', async () => {
+  phone.ai.answers.ocr = () => ({ ...sampleReading(), turn: 90 });
+  await openText({ pageCount: 2 });
+  await tap('Extract text');
+
+  await tap('Turn all');
+
+  const offerCount = () => screen.queryAllByText('Turn it', { includeHiddenElements: true }).length;
+  await waitFor(() => expect(offerCount()).toBe(0));
 });
 
 test('a search match opens its page with the word marked', async () => {

@@ -4,6 +4,8 @@ import { loadTypesetter } from '../../imaging/overlays/typesetter';
 import type { Rotation } from '../../lib/geometry';
 import type { Services } from '../core/services';
 import type { AppThunk } from '../core/store';
+import type { Document, ImagePage } from '../documents/records';
+import { turnToUpright } from '../text/pageStates';
 import { editPage, editPages, type BatchOptions, type PageChange } from './editPages';
 
 export function savePageEdits(documentId: string, pageId: string, edits: PageEdits): AppThunk<Promise<void>> {
@@ -21,23 +23,33 @@ export function applyLookToAllPages(
 /** Turns a page clockwise from where it stands now. */
 export function turnPage(documentId: string, pageId: string, turn: Rotation): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    const change = await geometryChange(services, (geometry) => turned(geometry, turn));
+    const change = await geometryChange(services, ({ edits }) => turned(edits, turn));
     await dispatch(editPage(documentId, pageId, change));
+  };
+}
+
+/** Turns every page that reading found sideways or upside down. */
+export function turnPagesUpright({ id, texts }: Document, options?: BatchOptions): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    const change = await geometryChange(services, (page) =>
+      turned(page.edits, turnToUpright(page, texts[page.id])),
+    );
+    await dispatch(editPages(id, change, options));
   };
 }
 
 /** Gives every straightened page its whole photo back. */
 export function undoStraightening(documentId: string, options?: BatchOptions): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    const change = await geometryChange(services, (geometry) => straightened(geometry, null));
+    const change = await geometryChange(services, ({ edits }) => straightened(edits, null));
     await dispatch(editPages(documentId, change, options));
   };
 }
 
 async function geometryChange(
   services: Services,
-  change: (geometry: PageGeometry) => PageGeometry,
+  change: (page: ImagePage) => PageGeometry,
 ): Promise<PageChange> {
   const typesetter = await loadTypesetter(services);
-  return ({ edits, sourceSize }) => withGeometry(edits, change(edits), { sourceSize, typesetter });
+  return (page) => withGeometry(page.edits, change(page), { sourceSize: page.sourceSize, typesetter });
 }

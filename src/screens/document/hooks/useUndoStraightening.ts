@@ -1,38 +1,22 @@
-import { useState } from 'react';
-
-import { useAppDispatch } from '../../../app/core/hooks';
 import type { Document } from '../../../app/documents/records';
 import { undoStraightening } from '../../../app/editing/pageChanges';
-import { useAction } from '../../../components/common/hooks/useAction';
 import { useConfirm } from '../../../components/common/hooks/useConfirm';
-import type { Progress } from '../../../components/common/ProgressBar';
+import { usePageBatch, type PageBatch } from '../../../components/documents/usePageBatch';
 import { countOf } from '../../../lib/amounts';
 
-type Work = { progress: Progress; onCancel: () => void };
-
-type UndoStraightening = { isPossible: boolean; start: () => void; work: Work | null };
-
-export function useUndoStraightening({ id, pages }: Document): UndoStraightening {
-  const dispatch = useAppDispatch();
+export function useUndoStraightening({ id, pages }: Document): PageBatch & { isPossible: boolean } {
   const confirm = useConfirm();
-  const [work, setWork] = useState<Work | null>(null);
+  const undoing = usePageBatch((options) => undoStraightening(id, options));
   const straightenedCount = pages.filter((page) => page.kind === 'image' && page.edits.corners).length;
 
-  const { run } = useAction(async () => {
+  async function askAndStart(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Undo straightening?',
       message: `${countOf(straightenedCount, 'page')} will show the whole photo again.`,
       confirmLabel: 'Undo',
     });
-    if (!isConfirmed) return;
+    if (isConfirmed) await undoing.start();
+  }
 
-    const controller = new AbortController();
-    const onProgress = (progress: Progress): void =>
-      setWork({ progress, onCancel: () => controller.abort() });
-    await dispatch(undoStraightening(id, { signal: controller.signal, onProgress })).finally(() =>
-      setWork(null),
-    );
-  }, 'Some pages couldn’t be changed.');
-
-  return { isPossible: straightenedCount > 0, start: run, work };
+  return { isPossible: straightenedCount > 0, start: askAndStart, work: undoing.work };
 }

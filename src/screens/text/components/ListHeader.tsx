@@ -11,6 +11,7 @@ import IconButton from '../../../components/common/IconButton';
 import UnreadPagesNotice from '../../../components/text/UnreadPagesNotice';
 import { spacing } from '../../../styles/theme';
 import DoubtfulPagesNotice from './DoubtfulPagesNotice';
+import SidewaysPagesNotice from './SidewaysPagesNotice';
 
 export type TextView = 'pages' | 'whole';
 
@@ -59,6 +60,7 @@ export default function ListHeader({
       </View>
       <UnreadPagesNotice document={document} />
       <DoubtfulPagesNotice document={document} onShow={onShowPage} />
+      <SidewaysPagesNotice document={document} />
     </View>
   );
 }
