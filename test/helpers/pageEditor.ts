@@ -24,7 +24,9 @@ export async function layOutEditor() {
 
 export async function saveAndLeave() {
   await tap('Save');
-  await waitFor(() => expect(screen.queryByTestId('stage', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByTestId('stage', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
 }
 
 /** Puts a finger down with the first of these events, and lifts it after the last. */

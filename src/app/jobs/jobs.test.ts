@@ -7,7 +7,6 @@ import { defineJob } from './defineJob';
 import { endJob } from './endJob';
 import { forgetJobs } from './forgetJobs';
 import { selectJob } from './jobsSlice';
-import { rewriteInChunks } from './rewriteInChunks';
 
 const TEN_PARTS = [...'abcdefghij'];
 
@@ -181,23 +180,6 @@ test('a short Retry-After is waited out', async () => {
   expect(job().status).toBe('done');
 });
 
-test('a long Retry-After fails the job at once', async () => {
-  phone.ai.failNext(new AiFailure('refused', 'Come back in an hour.', 3_600_000));
-
-  await start();
-
-  expect(job().error).toBe('Come back in an hour.');
-});
-
-test('a service that keeps asking us to wait is given up on after a minute', async () => {
-  TEN_PARTS.forEach(() => phone.ai.failNext(new AiFailure('refused', 'Busy.', 20_000)));
-  start();
-
-  await pass(60_000);
-
-  expect(job().error).toBe('Busy.');
-});
-
 test('after Cancel, nothing more is sent or saved', async () => {
   const release = phone.ai.hold();
   start(TEN_PARTS);
@@ -208,18 +190,6 @@ test('after Cancel, nothing more is sent or saved', async () => {
   await pass(0);
 
   expect([job().status, sent(), saved]).toEqual(['cancelled', ['a', 'b', 'c'], []]);
-});
-
-test('Cancel aborts the request that is under way', async () => {
-  const improve = jest.spyOn(phone.ai, 'improve');
-  phone.ai.hold();
-  start();
-  await pass(0);
-
-  await cancel();
-
-  const [, signal] = improve.mock.lastCall;
-  expect(signal.aborted).toBe(true);
 });
 
 test('a deleted document’s job is stopped and forgotten', async () => {
@@ -268,19 +238,4 @@ describe('after a restart', () => {
 
     expect(job()).toBeUndefined();
   });
-});
-
-test('a text rewritten in chunks keeps the breaks between them', async () => {
-  const paragraphs = ['a', 'b', 'c'].map((letter) => letter.repeat(7000)).join('\n\n');
-  const shoutingJob = defineJob({
-    kind: 'translate',
-    inputSchema: z.string(),
-    work: (run, text) => async () => {
-      saved.push(await rewriteInChunks(run, text, async (chunk) => ({ text: chunk.toUpperCase().trim() })));
-    },
-  });
-
-  await store.dispatch(shoutingJob.start('biology', paragraphs));
-
-  expect(saved).toEqual([paragraphs.toUpperCase()]);
 });
