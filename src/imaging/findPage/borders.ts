@@ -31,18 +31,26 @@ export type Border = Side & {
 const MAX_BORDERS = 26;
 /** A line with more of the writing beyond it runs through the page, or between two pages. */
 const MAX_SHARE_OUTSIDE = 0.4;
+const MUCH_WRITING = 100;
 const BLIND_MARGIN = 2;
 
 /** The likeliest lines for the page's sides, and the four sides of the frame. */
 export function findBorders(scene: Scene, edges: JoinedEdge[]): Border[] {
   const likeliest = edges
-    .flatMap(({ line, spots }) => [toBorder(scene, line, spots), toBorder(scene, reversed(line), spots)])
+    .flatMap((edge) => [edge, { ...edge, line: reversed(edge.line) }])
+    .filter(({ line }) => !facesAwayFromWriting(scene, line))
+    .map(({ line, spots }) => toBorder(scene, line, spots))
     .filter(({ writingOutside }) => shareOfWriting(scene, writingOutside) < MAX_SHARE_OUTSIDE)
     .map((border) => ({ border, rating: rateBorder(scene, border) }))
     .sort((a, b) => b.rating - a.rating)
     .slice(0, MAX_BORDERS)
     .map(({ border }) => border);
   return [...likeliest, ...frameBorders(scene)];
+}
+
+/** Saves measuring half of the lines on a page that is full of writing. */
+function facesAwayFromWriting({ amountOfWriting, focus }: Scene, line: Line): boolean {
+  return amountOfWriting > MUCH_WRITING && depthInside(line, focus) < 0;
 }
 
 /** Support beside the writing counts threefold, or a small page would lose to the long edges of clutter. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../lib/clamp';
 import type { Point, Size } from '../../lib/geometry';
 import type { Pixels } from '../images';
 
@@ -39,16 +40,14 @@ export function colorDistance(brightnessChange: number, warmthChange: number): n
 
 /** The index of the pixel under a point, or of the nearest one for a point beyond the frame. */
 export function pixelAt({ width, height }: Size, { x, y }: Point): number {
-  return nearestIndex(y, height) * width + nearestIndex(x, width);
+  const column = x >= 0 && x < width ? x : clamp(x, 0, width - 1);
+  const row = y >= 0 && y < height ? y : clamp(y, 0, height - 1);
+  // This runs for every sample, and on Hermes `| 0` rounds down several times faster than Math.floor.
+  return (row | 0) * width + (column | 0);
 }
 
 export function isInFrame({ width, height }: Size, { x, y }: Point, margin: number): boolean {
   return x > margin && y > margin && x < width - margin && y < height - margin;
-}
-
-function nearestIndex(position: number, count: number): number {
-  if (position < 0) return 0;
-  return position < count ? Math.floor(position) : count - 1;
 }
 
 /** A morphological closing: it fills in dark marks under five pixels wide, and leaves edges where they are. */
