@@ -98,8 +98,8 @@ describe('a batch', () => {
   const sizesOfBatches = (count, byteCount) =>
     batchImages(Array(count).fill({ width: 3, height: 4, byteCount })).map((batch) => batch.length);
 
-  test('holds ten pages', () => {
-    expect(sizesOfBatches(25, 200_000)).toEqual([10, 10, 5]);
+  test('holds fifteen pages', () => {
+    expect(sizesOfBatches(35, 200_000)).toEqual([15, 15, 5]);
   });
 
   test('holds fewer pages when they are heavy', () => {

@@ -21,30 +21,29 @@ export async function buildPagesPdf(job: PrintJob, sources: PageSource[]): Promi
   const pdf = await createPdf();
   const numbered = sources.map((source, index) => ({ ...source, index }));
   const finished: { index: number; page: PDFPage }[] = [];
-
-  function finish(group: { index: number }[], pages: PDFPage[]): void {
-    finished.push(...group.map(({ index }, place) => ({ index, page: pages[place] })));
+  const reportProgress = (): void =>
     job.onProgress({ unit: 'pages', done: finished.length, total: sources.length });
-  }
-  finish([], []);
 
   let font: PDFRef | undefined;
   for (const batch of batchImages(numbered.filter((source) => source.kind === 'image'))) {
+    reportProgress();
     const pages = await printImages(job, pdf, batch);
     for (const [place, image] of batch.entries()) {
+      finished.push({ index: image.index, page: pages[place] });
       if (!image.textLayer) continue;
       font ??= embedBlankFont(pdf);
       addTextLayer(pages[place], font, printedSize(image), image.textLayer);
     }
-    finish(batch, pages);
   }
 
   const imported = numbered.filter((source) => source.kind === 'pdf');
   for (const uri of new Set(imported.map((source) => source.uri))) {
     stopIfCancelled(job);
+    reportProgress();
     const group = imported.filter((source) => source.uri === uri);
     const indexes = group.map(({ pageNumber }) => pageNumber - 1);
-    finish(group, copyPages(pdf, await openPdf(await job.files.read(uri)), indexes));
+    const pages = copyPages(pdf, await openPdf(await job.files.read(uri)), indexes);
+    finished.push(...group.map(({ index }, place) => ({ index, page: pages[place] })));
   }
 
   for (const { page } of finished.sort((a, b) => a.index - b.index)) pdf.addPage(page);

@@ -13,8 +13,11 @@ import type { PrintJob } from './printJob';
 /** A JPEG or a PNG, and its size in pixels. */
 export type PrintableImage = Size & { uri: FileUri; byteCount: number };
 
-/** The engine holds a whole batch in memory. Base64 turns these bytes into 6.7 MB of HTML. */
-const BATCH_LIMITS = { maxCount: 10, maxWeight: 5_000_000 };
+/**
+ * Each print starts a web view, which takes time, and holds its whole batch in memory. Base64 turns these
+ * bytes into 6.7 MB of HTML.
+ */
+const BATCH_LIMITS = { maxCount: 15, maxWeight: 5_000_000 };
 
 export const IMAGE_CSS = 'div + div { page-break-before: always } img { display: block; margin: 0 auto }';
 
