@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { reviewTimesOf, reviewTimesSchema } from '../review/schedule';
+import { reviewTimesOf } from '../review/schedule';
 import { hasWords } from '../text/textRecords';
 import { documentSchema, imagePageSchema, pdfPageSchema, type Document, type Page } from './records';
 
@@ -21,7 +21,8 @@ export const cardSchema = documentSchema
     hasSummary: z.boolean(),
     hasTranslation: z.boolean(),
     hasQuiz: z.boolean(),
-    reviewTimes: reviewTimesSchema,
+    /** When each scheduled question falls due. */
+    reviewTimes: z.array(z.number()),
     signatureIds: z.array(z.string()),
   });
 export type DocumentCard = z.infer<typeof cardSchema> & {

@@ -35,7 +35,7 @@ export function rescueDocument(id: string): AppThunk<Promise<void>> {
         pdfs: readable.pdfs.length === 0 ? imported.pdfs : readable.pdfs,
       };
 
-      const unusedRevision = Math.max(0, ...oldParts.map(([, revision]) => revision)) + 1;
+      const unusedRevision = Math.max(0, ...oldParts.map(({ revision }) => revision)) + 1;
       await removeExports(files, id);
       await writeDocument(storage, null, rescued, unusedRevision);
       dispatch(documentLoaded(rescued));

@@ -39,7 +39,7 @@ export function gatherRound(): AppThunk<Promise<AskedQuestion[]>> {
 }
 
 function firstDueTime({ reviewTimes }: DocumentCard): number {
-  return Math.min(...reviewTimes.map(([dueAt]) => dueAt));
+  return Math.min(...reviewTimes);
 }
 
 function dueQuestionsOf(document: Document, now: number): AskedQuestion[] {

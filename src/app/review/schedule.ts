@@ -1,5 +1,4 @@
 import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
-import { z } from 'zod';
 
 import { dayOf, startOfDay } from '../../lib/calendarDays';
 import type { Document } from '../documents/records';
@@ -11,10 +10,6 @@ const DAYS_BEFORE_EXAM = [3, 1];
 
 // With a single step, a missed question returns in ten minutes and a known one in days.
 const scheduler = fsrs({ learning_steps: ['10m'], relearning_steps: ['10m'] });
-
-/** How many of a document's questions fall due at each moment. Small enough for its Library card. */
-export const reviewTimesSchema = z.array(z.tuple([z.number(), z.int()]));
-export type ReviewTimes = [dueAt: number, count: number][];
 
 export function memoryAfterAnswer(memory: Memory | null, isRight: boolean, now: Date): Memory {
   // ts-fsrs refuses an answer from before the last one, which a clock that was set back would give.
@@ -40,19 +35,14 @@ export function examFor({ createdAt }: Quiz, exam: Exam | null): Exam | null {
   return exam && dayOf(new Date(createdAt)) <= exam.day ? exam : null;
 }
 
-export function reviewTimesOf({ quizzes, exam }: Pick<Document, 'quizzes' | 'exam'>): ReviewTimes {
-  const counts = new Map<number, number>();
-  for (const quiz of quizzes) {
-    for (const question of quiz.questions) {
-      const dueAt = dueTimeOf(question, examFor(quiz, exam));
-      if (dueAt < Infinity) counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1);
-    }
-  }
-  return [...counts];
+export function reviewTimesOf({ quizzes, exam }: Pick<Document, 'quizzes' | 'exam'>): number[] {
+  return quizzes
+    .flatMap((quiz) => quiz.questions.map((question) => dueTimeOf(question, examFor(quiz, exam))))
+    .filter(Number.isFinite);
 }
 
-export function countDue(reviewTimes: ReviewTimes, now: number): number {
-  return reviewTimes.reduce((total, [dueAt, count]) => (dueAt <= now ? total + count : total), 0);
+export function countDue(reviewTimes: number[], now: number): number {
+  return reviewTimes.filter((dueAt) => dueAt <= now).length;
 }
 
 /** For an exam that was set at short notice, revision begins at once. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../../../device/keyValueStorage';
 import { readRecord } from '../../core/storedRecord';
 import { cardSchema } from '../cards';
-import { headKey, partKeys, type PartAddress } from './keys';
+import { headKey, partAddressSchema, partKeys, type PartAddress } from './keys';
 
 /**
  * A document's one changing record. It names the parts that hold the rest, and those never change, so
@@ -12,7 +12,7 @@ import { headKey, partKeys, type PartAddress } from './keys';
 export const headSchema = z.object({
   revision: z.number(),
   card: cardSchema,
-  parts: z.array(z.tuple([z.string(), z.number(), z.number()])),
+  parts: z.array(partAddressSchema),
 });
 export type Head = z.infer<typeof headSchema>;
 
@@ -35,7 +35,7 @@ export async function readParts(
   return new Map(
     parts.map((address) => {
       const own = partKeys(documentId, address).map((key) => slices.get(key));
-      return [address[0], own.every(Boolean) ? own.join('') : ''];
+      return [address.name, own.every(Boolean) ? own.join('') : ''];
     }),
   );
 }

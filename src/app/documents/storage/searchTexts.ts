@@ -15,7 +15,7 @@ import {
 export async function readFoldedPages(storage: KeyValueStorage, documentId: string): Promise<string[]> {
   const head = await readHead(storage, documentId);
   if (!head) return [];
-  const addresses = head.parts.filter(([name]) => name.startsWith(SEARCH_PART_PREFIX));
+  const addresses = head.parts.filter(({ name }) => name.startsWith(SEARCH_PART_PREFIX));
 
   const folded = new Array<string>(head.card.pageCount).fill('');
   for (const [name, json] of await readParts(storage, documentId, addresses)) {
@@ -37,7 +37,7 @@ export async function readPageText(
 ): Promise<{ pageId: string; text: string } | null> {
   const textPart = TEXT_PART_PREFIX + Math.floor(pageIndex / PAGES_PER_TEXT_PART);
   const head = await readHead(storage, documentId);
-  const addresses = head?.parts.filter(([name]) => name === 'pages' || name === textPart) ?? [];
+  const addresses = head?.parts.filter(({ name }) => name === 'pages' || name === textPart) ?? [];
   const parts = await readParts(storage, documentId, addresses);
 
   const text = parseStored(parts.get(textPart) ?? '[]', textPartSchema)[pageIndex % PAGES_PER_TEXT_PART];

@@ -4,7 +4,7 @@ import { removeKeys, writeRecord } from '../../core/storedRecord';
 import { cardOf } from '../cards';
 import type { Document } from '../records';
 import { keysOfParts, readHead, type Head } from './head';
-import { disposableKey, headKey, partKeys, type PartAddress } from './keys';
+import { disposableKey, headKey, partKeys } from './keys';
 import { isSamePart, partsOf, sliceJson } from './parts';
 
 type Revision = { head: Head; newEntries: [key: string, slice: string][] };
@@ -46,13 +46,13 @@ function planRevision(
   const savedParts = saved && partsOf(saved);
 
   for (const [name, part] of partsOf(next)) {
-    const savedAddress = savedHead?.parts.find(([savedName]) => savedName === name);
+    const savedAddress = savedHead?.parts.find((address) => address.name === name);
     if (savedAddress && isSamePart(part, savedParts?.get(name))) {
       head.parts.push(savedAddress);
       continue;
     }
     const slices = sliceJson(part.toJson());
-    const address: PartAddress = [name, head.revision, slices.length];
+    const address = { name, revision, sliceCount: slices.length };
     head.parts.push(address);
     partKeys(next.id, address).forEach((key, index) => newEntries.push([key, slices[index]]));
   }
