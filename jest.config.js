@@ -50,4 +50,6 @@ const nodeProject = {
 module.exports = {
   projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
   testTimeout: 120_000,
+  // Jest leaves one core idle, which on a machine with two is half of it.
+  maxWorkers: '100%',
 };
