@@ -4,6 +4,7 @@ import { removeLean } from './layout/lean';
 import { groupWithMarks } from './layout/marks';
 import { darknessOf, findPhrases, type Phrase } from './layout/phrases';
 import { groupIntoRows, WIDEST_SPACE } from './layout/rows';
+import { crossesRuledRows } from './layout/ruledRows';
 import { steps, weightedMean } from './numbers';
 import type { Direction } from './picture/direction';
 import type { GreyImage } from './picture/greyImage';
@@ -70,7 +71,9 @@ export interface Writing {
 export function findWriting(survey: Survey, direction: Direction): Writing {
   const sheet = traceSheet(survey.main.ink, direction);
   const phrases = removeLean(findPhrases(survey, sheet).map((phrase) => ({ ...phrase, onSheet: phrase })));
-  const gutters = findGutters(phrases);
+  const gutters = findGutters(phrases).filter(
+    (gutter) => !crossesRuledRows(gutter, phrases, survey.main, sheet),
+  );
   const speckSize = Math.min(typicalHeight(phrases) / 2, survey.main.print.size);
   const runs = [survey.main, survey.reversed]
     .map((layer) => phrases.filter((phrase) => phrase.layer === layer))

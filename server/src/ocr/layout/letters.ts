@@ -1,4 +1,4 @@
-import { contains, heightOf, widthOf } from '../box';
+import { contains, grow, heightOf, widthOf, type Box } from '../box';
 import { steps } from '../numbers';
 import { findBlobs, type Blob } from '../picture/blobs';
 import type { GreyImage } from '../picture/greyImage';
@@ -13,7 +13,7 @@ const SHORTEST_RULE = 12;
 const NEIGHBOURHOOD = 10;
 
 /** Against the darkness of the page's print. */
-const FAINTEST_BLOB = 0.3;
+const FAINTEST_BLOB = 0.2;
 /** A row with less ink than this, against the rows above and below, lies between two lines. */
 const BETWEEN_LINES = 0.15;
 
@@ -47,14 +47,26 @@ function isPieceOfUprightRule(ink: GreyImage, blob: Blob, print: Print): boolean
   return isUnflanked && inkedShareAt(Math.floor((blob.left + blob.right) / 2)) > 0.25;
 }
 
+function countLettersIn(box: Box, blobs: Blob[], print: Print): number {
+  return blobs.filter((blob) => contains(box, blob) && heightOf(blob) > print.size / 2).length;
+}
+
+/** Such as the box around a word of a diagram. */
+function isTightFrame(blob: Blob, blobs: Blob[], print: Print): boolean {
+  const height = heightOf(blob);
+  const holdsOneLine = height > 2 * print.size && height < 6 * print.size;
+  const isOutline = blob.area < 0.25 * widthOf(blob) * height;
+  return holdsOneLine && isOutline && countLettersIn(grow(blob, -print.size / 4), blobs, print) >= 3;
+}
+
 /** A frame, a rule, a shadow or a picture, as opposed to a letter of a title. */
 function isFurniture(blob: Blob, blobs: Blob[], print: Print): boolean {
   const height = heightOf(blob);
+  if (isTightFrame(blob, blobs, print)) return true;
   if (height < 4 * print.size) return false;
   const isHollow = blob.area < 0.18 * widthOf(blob) * height;
   if (isHollow || height > 12 * widthOf(blob) || height > LARGEST_LETTER) return true;
-  const lettersInside = blobs.filter((other) => contains(blob, other) && heightOf(other) > print.size / 2);
-  return lettersInside.length > 8;
+  return countLettersIn(blob, blobs, print) > 8;
 }
 
 /** The blobs of a flat page that may be letters or their marks. It wipes some of `flatInk` on the way. */
@@ -63,9 +75,10 @@ export function findLetters(flatInk: GreyImage, print: Print): Blob[] {
     findBlobs(flatInk).filter((blob) => blob.darkness > FAINTEST_BLOB * print.darkness);
 
   eraseRules(flatInk, SHORTEST_RULE * print.size);
-  for (const blob of findDarkBlobs()) {
-    if (heightOf(blob) > 2 * print.size && heightOf(blob) < LARGEST_LETTER)
-      partTouchingLines(flatInk, blob, print);
+  const uncut = findDarkBlobs();
+  for (const blob of uncut) {
+    const maySpanLines = heightOf(blob) > 2 * print.size && heightOf(blob) < LARGEST_LETTER;
+    if (maySpanLines && !isTightFrame(blob, uncut, print)) partTouchingLines(flatInk, blob, print);
   }
 
   const blobs = findDarkBlobs();

@@ -2,7 +2,7 @@ import { enclose, grow, heightOf, widthOf } from '../box';
 import { clamp, quantile, weightedMedian } from '../numbers';
 import { isSolidDot, type Blob } from '../picture/blobs';
 import { DEEPEST_SHADE, shadeOfFrame } from '../picture/ground';
-import { hasWords } from '../picture/print';
+import { hasWords, type Print } from '../picture/print';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
 import type { InkLayer, Survey } from '../picture/survey';
 import { chainLetters } from './chains';
@@ -18,8 +18,13 @@ export interface Phrase extends Inked {
 
 type Tone = 'main' | 'reversed';
 
-/** Against the darkness of the page's print. Writing that shows through from the back is fainter. */
-const FAINTEST_PHRASE = 0.36;
+// Against the darkness of the page's print.
+const FAINT_PRINT = 0.36;
+const FULL_PRINT = 0.85;
+// Shades of the ground around writing.
+/** Grey print is as faint as writing that shows through from the back, but only the print has clean edges. */
+const SPOTLESS = 0.06;
+const HIGHLIGHTER = 0.45;
 /** More than a newspaper page has words. The dots of a printed photo would otherwise take minutes. */
 const MOST_CHAINS = 2500;
 /** Where to look for bare ground around a chain, in its heights, and how much of it must be bare. */
@@ -54,6 +59,13 @@ function shadeAround(chain: Inked, survey: Survey, tone: Tone, sheet: Sheet): nu
   return Math.min(...shades) / darknessOf(chain.blobs);
 }
 
+function deepestShadeFor({ blobs }: Inked, print: Print, tone: Tone): number {
+  const darkness = darknessOf(blobs) / print.darkness;
+  if (darkness < FAINT_PRINT) return SPOTLESS;
+  const isPlainlyWord = tone === 'main' && darkness > FULL_PRINT && blobs.length > 3;
+  return isPlainlyWord ? HIGHLIGHTER : DEEPEST_SHADE;
+}
+
 function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const layer = survey[tone];
   const { print } = survey.main;
@@ -61,9 +73,9 @@ function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const blobs = findLetters(flatten(layer.ink, sheet), print);
   const specks = blobs.filter((blob) => !isLetter(blob)).map((blob) => encloseChain([blob]));
   const chains = chainLetters(blobs.filter(isLetter))
-    .filter((letters) => darknessOf(letters) > FAINTEST_PHRASE * print.darkness && !isDottedLine(letters))
+    .filter((letters) => !isDottedLine(letters))
     .map(encloseChain)
-    .filter((chain) => shadeAround(chain, survey, tone, sheet) < DEEPEST_SHADE)
+    .filter((chain) => shadeAround(chain, survey, tone, sheet) < deepestShadeFor(chain, print, tone))
     .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, MOST_CHAINS);
 

@@ -55,5 +55,7 @@ export function findBlobs({ width, height, pixels }: GreyImage): Blob[] {
 }
 
 export function isSolidDot(blob: Blob): boolean {
-  return blob.area > 0.66 * Math.max(widthOf(blob), heightOf(blob)) ** 2;
+  const longer = Math.max(widthOf(blob), heightOf(blob));
+  // The pixel grid can make a round dot one pixel longer than it is wide.
+  return blob.area > 0.66 * Math.max(widthOf(blob) * heightOf(blob), longer * (longer - 1));
 }

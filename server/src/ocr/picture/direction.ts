@@ -35,6 +35,8 @@ const FEWEST_SAMPLES = 60;
 const MOST_VOTERS = 100;
 /** How far the best angle stands out in plain text. A lone streak stands out more, and must not count for more. */
 const FULL_CLARITY = 0.6;
+/** One short word weighs less. Its tall and low letters would pass for a slope, and bend a table's rows. */
+const LEAST_WEIGHT = 1000;
 /** A tilt whose slope is further than this from its neighbours' has measured a picture or a stain. */
 const WILDEST_SLOPE = 0.1;
 
@@ -116,6 +118,7 @@ export function findDirection({ ink, print }: InkLayer, angle: number): Directio
   const spacing = PATCH_RADIUS * print.size;
   const tilts = cutIntoPatches(sampleInk(ink, print), spacing)
     .filter((patch) => patch.ink.length >= FEWEST_SAMPLES)
-    .map((patch) => measureTilt(patch, angle, spacing));
+    .map((patch) => measureTilt(patch, angle, spacing))
+    .filter((tilt) => tilt.weight >= LEAST_WEIGHT);
   return { angle, spacing, tilts: tilts.filter((tilt) => agreesWithNeighbours(tilt, tilts, 1.5 * spacing)) };
 }

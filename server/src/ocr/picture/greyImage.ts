@@ -21,7 +21,9 @@ export async function fromSharp(image: Sharp): Promise<GreyImage> {
 }
 
 export function resize(image: GreyImage, scale: number): Promise<GreyImage> {
-  const [width, height] = [image.width, image.height].map((side) => Math.ceil(side * scale));
+  const width = Math.ceil(image.width * scale);
+  // From the rounded width, so that one scale holds all the way down a long picture.
+  const height = Math.ceil((image.height * width) / image.width);
   return fromSharp(toSharp(image).resize(width, height, { fit: 'fill', kernel: 'cubic' }));
 }
 

@@ -46,7 +46,8 @@ function spreadAlongRows({ width, height, pixels }: GreyImage, radius: number, s
   return result;
 }
 
-function spread(image: GreyImage, radius: number, value: 'highest' | 'lowest'): GreyImage {
+/** Gives each pixel the highest or the lowest value within `radius` of it. */
+export function spread(image: GreyImage, radius: number, value: 'highest' | 'lowest'): GreyImage {
   const sign = value === 'highest' ? 1 : -1;
   return spreadAlongRows(spreadAlongRows(image, radius, sign), radius, sign);
 }

@@ -1,5 +1,6 @@
 import { centreY, heightOf, widthOf, type Box } from '../box';
-import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
+import { stretchContrast } from './contrast';
+import { createImage, valueAt, type GreyImage } from './greyImage';
 import { paperAt } from './ink';
 import { toPhoto, type Sheet } from './sheet';
 import type { InkLayer, Survey } from './survey';
@@ -15,19 +16,6 @@ const BLEED = 2;
 /** How far past the box to look for a full stop that was too faint to be found with the letters. */
 const REACH = 10;
 const FAINTEST_DOT = 190;
-
-const DARKEST_SHARE = 0.02;
-/** From this far between ink and paper, a pixel is white. That hides grain, and print from the other side. */
-const WHITE_POINT = 0.85;
-
-function stretchContrast(strip: GreyImage): GreyImage {
-  const black = levelAt(strip, DARKEST_SHARE);
-  const gain = 255 / Math.max(1, WHITE_POINT * (255 - black));
-  return {
-    ...strip,
-    pixels: strip.pixels.map((value) => Math.max(0, Math.min(255, (value - black) * gain))),
-  };
-}
 
 function trimToInk(strip: GreyImage): GreyImage {
   let [left, right] = [strip.width, 0];

@@ -1,6 +1,6 @@
 import { UNREADABLE_MARK } from '@dogear/contract';
 
-import { enclose, heightOf, overlapX, overlapY, typicalHeight, widthOf } from '../box';
+import { enclose, heightOf, levelness, overlapX, overlapY, typicalHeight, widthOf } from '../box';
 import type { Run } from '../findWriting';
 import { areOnSameRow } from '../layout/rows';
 
@@ -17,10 +17,17 @@ const READABLE = 0.45;
 const lengthInHeights = (run: Run): number => widthOf(run) / heightOf(run);
 const countCharacters = ({ text }: ReadRun): number => text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
 const isDarkOnBarePaper = (run: Run): boolean => run.darkness > 0.5 && run.shade < 0.12;
+const isCrisp = (run: Run): boolean => run.darkness > 0.85 && run.shade < 0.04;
 const hasLineShape = (run: Run): boolean => run.letters >= 6 && lengthInHeights(run) > 6;
 
-export function looksLikeWriting(run: Run): boolean {
+function looksLikeWriting(run: Run): boolean {
+  if (isCrisp(run) && run.letters >= 3) return lengthInHeights(run) > 1;
   return isDarkOnBarePaper(run) && run.letters >= 2 && lengthInHeights(run) > 2.5;
+}
+
+/** Arabic and Hindi join their letters, so a short word can be one blob, hardly longer than it is high. */
+export function mayBeWord(run: Run): boolean {
+  return looksLikeWriting(run) || (isCrisp(run) && lengthInHeights(run) > 1);
 }
 
 /** Any speck can pass for a letter or two, but not for a word. */
@@ -29,10 +36,13 @@ function isSurelyText(run: ReadRun): boolean {
   return run.confidence >= SURE && countCharacters(run) >= (isDarkOnBarePaper(run) ? 3 : 5);
 }
 
-/** Such as a page number. A thin upright mark is read as a 1, but is more often the paper's edge. */
+/** A page number, or an exam's "[2]". A thin upright mark is read as a 1, but is more often the paper's edge. */
 function isClearNumber(run: ReadRun): boolean {
   return (
-    /^\d+$/.test(run.text) && run.confidence >= SURE && isDarkOnBarePaper(run) && lengthInHeights(run) > 0.3
+    /^\p{P}*\d+\p{P}*$/u.test(run.text) &&
+    run.confidence >= SURE &&
+    isDarkOnBarePaper(run) &&
+    lengthInHeights(run) > 0.3
   );
 }
 
@@ -49,14 +59,22 @@ function isScrapOf(line: Run, run: Run): boolean {
 function isAmong(lines: Run[], run: Run): boolean {
   const area = enclose(lines);
   const lineHeight = typicalHeight(lines);
-  const hasTheirSize = heightOf(run) > 0.45 * lineHeight && heightOf(run) < 4 * lineHeight;
+  const hasTheirSize =
+    heightOf(run) > (isCrisp(run) ? 0.35 : 0.45) * lineHeight && heightOf(run) < 4 * lineHeight;
   return hasTheirSize && overlapX(area, run) > -lineHeight && overlapY(area, run) > -5 * lineHeight;
+}
+
+/** Such as a grade in the last column of a table, which can be far from any longer writing. */
+function isClearCellBeside(line: Run, run: ReadRun): boolean {
+  const isClear = run.confidence >= SURE && countCharacters(run) > 0 && isDarkOnBarePaper(run);
+  return isClear && lengthInHeights(run) > 0.5 && levelness(line, run) > 0.5;
 }
 
 /** Decides on a run that was not read surely, by the plain `lines` of its page. */
 function isWriting(run: ReadRun, lines: Run[]): boolean {
   if (lines.some((line) => isScrapOf(line, run))) return false;
   if (lines.includes(run) || isClearNumber(run)) return true;
+  if (lines.some((line) => isClearCellBeside(line, run))) return true;
   if (lines.length === 0) return looksLikeWriting(run);
 
   const isSmearedLine = lengthInHeights(run) > 4;

@@ -2,9 +2,9 @@ import type { OcrLanguage } from '@dogear/contract';
 
 import type { Run } from '../findWriting';
 import type { GreyImage } from '../picture/greyImage';
-import { afterBullet } from './bullets';
 import { guessLanguage, isLatin } from './languages';
-import { looksLikeWriting, type ReadRun } from './noise';
+import { splitLineStart } from './lineStart';
+import { mayBeWord, type ReadRun } from './noise';
 import { secondOpinion } from './secondOpinion';
 import { mendSlips } from './slips';
 import { confidenceOf, recogniseAll, textOf, type Word } from './tesseract';
@@ -35,18 +35,18 @@ export async function readRuns(
   runs: Run[],
   assumed: OcrLanguage,
 ): Promise<{ language: OcrLanguage; read: ReadRun[] }> {
-  const strips = runs.map(({ strip }) => afterBullet(strip, assumed === 'ar') ?? strip);
+  const splits = runs.map(({ strip }) => splitLineStart(strip, assumed === 'ar'));
+  const strips = splits.map(({ rest }) => rest);
   const { language, lines: sample } = await readSample(strips.slice(0, SAMPLE_STRIPS), assumed);
   const lines = [...sample, ...(await recogniseAll(strips.slice(SAMPLE_STRIPS), language))];
   const isLegible = confidenceOf(lines.flat()) >= LEGIBLE_PAGE;
 
   const read: ReadRun[] = [];
   for (const [index, run] of runs.entries()) {
-    const strip = strips[index];
+    const { prefix, rest: strip } = splits[index];
     const words =
-      isLegible && looksLikeWriting(run) ? await secondOpinion(strip, lines[index], language) : lines[index];
-    const bullet = strip === run.strip ? '' : '• ';
-    read.push({ ...run, text: bullet + mendSlips(textOf(words), language), confidence: confidenceOf(words) });
+      isLegible && mayBeWord(run) ? await secondOpinion(strip, lines[index], language) : lines[index];
+    read.push({ ...run, text: prefix + mendSlips(textOf(words), language), confidence: confidenceOf(words) });
   }
   return { language, read };
 }
