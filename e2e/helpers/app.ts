@@ -18,7 +18,7 @@ export function button(page: Page, name: string | RegExp): Locator {
 }
 
 /** Presses a button that opens a picker, and picks files there: given by their paths, or made by the test. */
-export async function pickFiles(opener: Locator, files: string | string[] | TestFile | TestFile[]) {
+async function pickFiles(opener: Locator, files: string[] | TestFile[]) {
   const [picker] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
   await picker.setFiles(files);
 }
@@ -33,9 +33,4 @@ export async function receiveFile(sender: Locator): Promise<TestFile> {
 /** From the empty Library, or from an open New sheet. */
 export function importPhotos(page: Page, photos: string[] | TestFile[]) {
   return pickFiles(button(page, /^Gallery/), photos);
-}
-
-/** From the empty Library, or from an open New sheet. */
-export function importPdf(page: Page, pdf: string | TestFile) {
-  return pickFiles(button(page, /^PDF/), pdf);
 }

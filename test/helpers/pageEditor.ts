@@ -64,6 +64,6 @@ export function shownOverlay(): Rect {
   };
 }
 
-export function shownPageSize(): { width: number; height: number } {
+function shownPageSize(): { width: number; height: number } {
   return StyleSheet.flatten(screen.getByLabelText('Page being edited').props.style);
 }
