@@ -1,3 +1,4 @@
+import { clamp } from '../lib/clamp';
 import { shrinkToPixels, type Point, type Quad, type Size } from '../lib/geometry';
 
 /** The corners of a whole image, in fractions. */
@@ -69,7 +70,7 @@ function trueAspectRatio(corners: Quad, source: Size): number {
 function estimateZoom(flatProduct: number, depthProduct: number, area: number): number {
   const doubt = (CORNER_NOISE * area) ** 2;
   const squared = (doubt - flatProduct * depthProduct) / (doubt + depthProduct ** 2);
-  return Math.sqrt(Math.min(Math.max(squared, MIN_ZOOM ** 2), MAX_ZOOM ** 2));
+  return Math.sqrt(clamp(squared, MIN_ZOOM ** 2, MAX_ZOOM ** 2));
 }
 
 function distance(from: Point, to: Point): number {
