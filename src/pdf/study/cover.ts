@@ -11,7 +11,7 @@ type Cover = {
 
 const FOLDED_CORNER = markup`<svg viewBox="0 0 84 84">
   <path d="M-1 -1H85V85Z" fill="${colors.card}" />
-  <path d="M0 0L84 84H20A20 20 0 0 1 0 64Z" fill="#FFC83D" />
+  <path d="M0 0L84 84H20A20 20 0 0 1 0 64Z" fill="${colors.fold}" />
 </svg>`;
 
 export function coverBlocks({ title, date, contents, attachmentNames }: Cover): Markup[] {
