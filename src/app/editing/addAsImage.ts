@@ -10,6 +10,7 @@ import { cacheFolderOf, filesOfPage, folderOf } from '../documents/documentFiles
 import { createImagePage } from '../documents/imagePages';
 import { openDocument } from '../documents/openDocument';
 import type { Document, ImagePage, PdfPage } from '../documents/records';
+import { requirePageIndex } from '../documents/requirePageIndex';
 import type { PageText } from '../text/textRecords';
 
 type PictureOfPage = {
@@ -64,8 +65,7 @@ async function refuseIfBlank({ files, skia }: Services, screenshotUri: FileUri):
 }
 
 function insert({ pages, texts }: Document, page: ImagePage, picture: PictureOfPage): void {
-  const index = pages.findIndex(({ id }) => id === picture.pdfPageId);
-  if (index === -1) throw new ExplainedError('This page has been deleted.');
+  const index = requirePageIndex(pages, picture.pdfPageId);
   if (picture.shouldKeepBoth) {
     pages.splice(index + 1, 0, page);
     return;

@@ -2,6 +2,7 @@ import { ExplainedError } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import type { Document } from '../documents/records';
+import { requirePageIndex } from '../documents/requirePageIndex';
 import { draftText, reviseText } from './draftText';
 import { shownText } from './textRecords';
 
@@ -28,9 +29,7 @@ export function editText(documentId: string, pageId: string, typed: string): App
       changeDocument(documentId, (draft) => {
         const problem = textProblem(typed);
         if (problem) throw new ExplainedError(problem);
-        if (!draft.pages.some(({ id }) => id === pageId)) {
-          throw new ExplainedError('This page has been deleted.');
-        }
+        requirePageIndex(draft.pages, pageId);
 
         const edited = tidyText(typed);
         if (edited === shownText(draft.texts[pageId])) return;

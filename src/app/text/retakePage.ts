@@ -1,11 +1,11 @@
 import type { FileUri } from '../../device/files';
-import { ExplainedError } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import { filesOfPage, folderOf } from '../documents/documentFiles';
 import { createImagePage } from '../documents/imagePages';
 import { openDocument } from '../documents/openDocument';
 import type { Document } from '../documents/records';
+import { requirePageIndex } from '../documents/requirePageIndex';
 import { extractPages } from './extractText';
 
 /** Puts a new photo in a page's place, and starts to read it if the phone is online. */
@@ -19,8 +19,7 @@ export function retakePage(
     const page = await createImagePage(services, photoUri, folderOf(documentId));
 
     function replace({ pages, texts }: Document): void {
-      const index = pages.findIndex(({ id }) => id === oldPageId);
-      if (index === -1) throw new ExplainedError('This page has been deleted.');
+      const index = requirePageIndex(pages, oldPageId);
       pages[index] = page;
       delete texts[oldPageId];
     }
