@@ -3,7 +3,7 @@ import { dayOf } from '../../lib/calendarDays';
 import type { AppThunk } from '../core/store';
 import { FORMAT_VERSION } from '../core/storedRecord';
 import type { DocumentCard } from '../documents/cards';
-import { filesOf, folderOf } from '../documents/documentFiles';
+import { filesOf, folderOf, totalBytes } from '../documents/documentFiles';
 import { selectCards } from '../documents/librarySlice';
 import { selectSettings, settingsSchema } from '../settings/settingsSlice';
 import { selectSignatures } from '../signatures/signaturesSlice';
@@ -79,9 +79,8 @@ function addDocument(archive: ArchiveWriter, id: string): AppThunk<Promise<Docum
 async function sizeOfFolders(files: Files, cards: DocumentCard[]): Promise<number> {
   let byteCount = 0;
   for (const folder of cards.map(({ id }) => folderOf(id))) {
-    for (const name of await files.list(files.libraryUri(folder))) {
-      byteCount += (await files.sizeOf(files.libraryUri(`${folder}/${name}`))) ?? 0;
-    }
+    const uris = (await files.list(files.libraryUri(folder))).map((name) => `${folder}/${name}`);
+    byteCount += await totalBytes(files, uris);
   }
   return byteCount;
 }

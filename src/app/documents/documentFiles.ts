@@ -43,6 +43,12 @@ export function filesOf({ pages, pdfs }: Pick<Document, 'pages' | 'pdfs'>): Set<
   ]);
 }
 
+/** A file that is missing counts as empty. */
+export async function totalBytes(files: Files, uris: string[]): Promise<number> {
+  const sizes = await Promise.all(uris.map((uri) => files.sizeOf(files.libraryUri(uri))));
+  return sizes.reduce<number>((sum, size) => sum + (size ?? 0), 0);
+}
+
 /** Never rejects: a file that stays behind goes when its document is next opened. */
 export async function removeFiles(files: Files, uris: string[]): Promise<void> {
   for (const uri of uris) await files.remove(files.libraryUri(uri)).catch(ignoreFailure);

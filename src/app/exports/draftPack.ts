@@ -5,6 +5,7 @@ import type { Attachment } from '../../pdf/attachments';
 import type { PrintJob } from '../../pdf/print/printJob';
 import { buildStudyPack } from '../../pdf/study/buildStudyPack';
 import type { AppThunk } from '../core/store';
+import { totalBytes } from '../documents/documentFiles';
 import type { Document, ImportedPdf } from '../documents/records';
 import { readFullText } from '../text/fullText';
 import { draftPagesPdf } from './draftPagesPdf';
@@ -12,7 +13,7 @@ import { cachedDraft, type Draft } from './drafts';
 import type { PackPart } from './exportRequest';
 import { originalFileName, repeatsAnOriginal } from './originals';
 import { packWritingOf } from './packWriting';
-import { checkPackSize, estimatePagesBytes, totalBytes } from './sizeLimit';
+import { checkPackSize, estimatePagesBytes } from './sizeLimit';
 
 /** `pages` is the PDF of the document's pages, when the pack needed it. */
 type PackDrafts = { pack: Draft; pages: Draft | null };

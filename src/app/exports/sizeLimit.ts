@@ -1,6 +1,7 @@
 import type { Files } from '../../device/files';
 import { formatBytes } from '../../lib/amounts';
 import { ExplainedError } from '../../lib/errors';
+import { totalBytes } from '../documents/documentFiles';
 import type { Document } from '../documents/records';
 import { PART_LABELS } from './exportRequest';
 import { keptPageCount } from './originals';
@@ -37,11 +38,6 @@ export async function estimatePagesBytes(files: Files, document: Document): Prom
     byteCount += share * (await totalBytes(files, [pdf.workingUri]));
   }
   return byteCount;
-}
-
-export async function totalBytes(files: Files, uris: string[]): Promise<number> {
-  const sizes = await Promise.all(uris.map((uri) => files.sizeOf(files.libraryUri(uri))));
-  return sizes.reduce<number>((sum, size) => sum + (size ?? 0), 0);
 }
 
 function tooLarge(thing: string, byteCount: number, advice: string): TooLargeError {
