@@ -4,6 +4,9 @@ import { foldText } from './foldText';
 
 // A "language" is a BCP-47 code or, for one that we do not know, the name that the user typed.
 
+/** By folded spelling. Built on first use, so that launch does not wait for it. */
+let languageOfSpelling: Map<string, Language> | undefined;
+
 /** The one spelling that a language is stored under: "french", "Français" and "fr-CA" all give `fr`. */
 export function toLanguage(typed: string): string {
   const name = typed.trim().replace(/\s+/g, ' ');
@@ -26,11 +29,18 @@ export function languageChoices(...others: string[]): { value: string; label: st
 }
 
 function findLanguage(typed: string): Language | undefined {
-  const folded = foldText(typed);
-  const known = LANGUAGES.find(({ code, name, otherNames }) =>
-    [code, name, ...otherNames].some((spelling) => foldText(spelling) === folded),
-  );
+  languageOfSpelling ??= foldSpellings();
+  const known = languageOfSpelling.get(foldText(typed));
   // A tag such as zh-Hant-TW is tried again without its last part.
   const shorterTag = /^([a-z]{2,3}(?:-\w+)*)-\w+$/i.exec(typed)?.[1];
   return known ?? (shorterTag ? findLanguage(shorterTag) : undefined);
+}
+
+function foldSpellings(): Map<string, Language> {
+  const folded = new Map<string, Language>();
+  for (const language of LANGUAGES) {
+    const { code, name, otherNames } = language;
+    for (const spelling of [code, name, ...otherNames]) folded.set(foldText(spelling), language);
+  }
+  return folded;
 }
