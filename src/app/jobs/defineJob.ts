@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 import { AiFailure } from '../../api/aiFailure';
 import { explain, ExplainedError } from '../../lib/errors';
 import { unlessAborted } from '../../lib/wait';
+import { selectIsOnline } from '../core/connectionSlice';
 import type { AppThunk } from '../core/store';
 import { endJob } from './endJob';
 import { createJobRun, type JobRun, type KeptReplies } from './jobRun';
@@ -83,7 +84,7 @@ function runJob({ id, documentId }: Job, keptReplies: KeptReplies, work: Work): 
     const controller = new AbortController();
     const { signal } = controller;
     liveJobs.set(id, { controller, keptReplies });
-    if (!getState().connection.isOnline) return dispatch(endJob(id, 'failed', NEEDS_CONNECTION));
+    if (!selectIsOnline(getState())) return dispatch(endJob(id, 'failed', NEEDS_CONNECTION));
 
     const letScreenSleep = system.keepAwake();
     const stopWatching = system.watchConnection((isOnline) => {

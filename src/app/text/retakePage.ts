@@ -1,4 +1,5 @@
 import type { FileUri } from '../../device/files';
+import { selectIsOnline } from '../core/connectionSlice';
 import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import { filesOfPage, folderOf } from '../documents/documentFiles';
@@ -24,6 +25,6 @@ export function retakePage(
       delete texts[oldPageId];
     }
     const saved = await dispatch(changeDocument(documentId, replace, { newFiles: filesOfPage(page) }));
-    if (getState().connection.isOnline) void dispatch(extractPages(saved, [page]));
+    if (selectIsOnline(getState())) void dispatch(extractPages(saved, [page]));
   };
 }
