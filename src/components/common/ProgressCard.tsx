@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import Card from './Card';
 import ProgressRow, { type ProgressProps } from './ProgressRow';
 
-export type ProgressCardProps = ProgressProps;
-
-export default function ProgressCard(props: ProgressCardProps): ReactElement {
+export default function ProgressCard(props: ProgressProps): ReactElement {
   return (
     <Card>
       <ProgressRow {...props} />

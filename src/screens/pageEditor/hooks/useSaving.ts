@@ -5,14 +5,14 @@ import { applyLookToAllPages, savePageEdits } from '../../../app/editing/pageCha
 import { useAction } from '../../../components/common/hooks/useAction';
 import { useConfirm } from '../../../components/common/hooks/useConfirm';
 import { useLeaveGuard } from '../../../components/common/hooks/useLeaveGuard';
-import type { ProgressCardProps } from '../../../components/common/ProgressCard';
+import type { ProgressProps } from '../../../components/common/ProgressRow';
 import { areSameEdits } from '../../../imaging/edits';
 import { withoutBlankText } from '../logic/overlays';
 import type { Editor } from './useEditor';
 
 type Saving = {
   /** What to show while pages are being saved. */
-  work: ProgressCardProps | null;
+  work: ProgressProps | null;
   save: () => void;
   applyToAllPages: () => void;
 };
@@ -29,7 +29,7 @@ export function useSaving(documentId: string, editor: Editor): Saving {
   const confirm = useConfirm();
   const edits = withoutBlankText(editor.edits);
   const leave = useLeaveGuard(!areSameEdits(edits, editor.page.edits));
-  const [work, setWork] = useState<ProgressCardProps | null>(null);
+  const [work, setWork] = useState<ProgressProps | null>(null);
 
   const saving = useAction(async (afterwards?: () => Promise<void>) => {
     setWork({ title: 'Saving page' });

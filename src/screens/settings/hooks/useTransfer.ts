@@ -4,7 +4,7 @@ import type { TransferOptions, TransferProgress } from '../../../app/backup/tran
 import { useServices } from '../../../app/core/services';
 import { useAction } from '../../../components/common/hooks/useAction';
 import { useConfirm } from '../../../components/common/hooks/useConfirm';
-import type { ProgressCardProps } from '../../../components/common/ProgressCard';
+import type { ProgressProps } from '../../../components/common/ProgressRow';
 import type { Report } from '../../../components/imports/importReport';
 import { explain } from '../../../lib/errors';
 
@@ -20,14 +20,14 @@ type TransferPlan = {
 export type Transfer = {
   start: () => Promise<void>;
   /** For `ProgressDialog`, while the transfer runs. */
-  status: ProgressCardProps | null;
+  status: ProgressProps | null;
 };
 
 /** Takes the user through a backup or a restore: its progress, Cancel, and how it ended. */
 export function useTransfer({ busyTitle, failureTitle, work }: TransferPlan): Transfer {
   const { system } = useServices();
   const confirm = useConfirm();
-  const [status, setStatus] = useState<ProgressCardProps | null>(null);
+  const [status, setStatus] = useState<ProgressProps | null>(null);
 
   function showProgress({ doneBytes, totalBytes }: TransferProgress, controller: AbortController): void {
     const done = Math.floor(doneBytes / BYTES_PER_MEGABYTE);
