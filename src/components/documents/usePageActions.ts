@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { SheetAction } from '../common/ActionSheet';
 import { useAction } from '../common/hooks/useAction';
 import { useConfirm } from '../common/hooks/useConfirm';
+import { pageNumberOf } from './pageNumberOf';
 
 type PageActions = { editAction: (page: Page) => SheetAction; deleteAction: (page: Page) => SheetAction };
 
@@ -20,7 +21,7 @@ export function usePageActions({ id: documentId, pages }: Document): PageActions
 
   const deletion = useAction(async (pageId: string) => {
     const isConfirmed = await confirm({
-      title: `Delete page ${pages.findIndex(({ id }) => id === pageId) + 1}?`,
+      title: `Delete page ${pageNumberOf(pages, pageId)}?`,
       message: 'The page and its text will be deleted for good.',
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -9,6 +9,7 @@ import { hasWords } from '../../../app/text/textRecords';
 import ActionSheet from '../../../components/common/ActionSheet';
 import { useToast } from '../../../components/common/hooks/useToast';
 import PromptDialog from '../../../components/common/PromptDialog';
+import { pageNumberOf } from '../../../components/documents/pageNumberOf';
 import { usePageActions } from '../../../components/documents/usePageActions';
 import { useAppNavigation } from '../../../navigation/routes';
 import { indexOfTypedPosition } from '../logic/typedPosition';
@@ -27,7 +28,6 @@ export default function PageMenu({ document, page, onClose }: PageMenuProps): Re
   const { editAction, deleteAction } = usePageActions(document);
   const [moved, setMoved] = useState<Page | null>(null);
   const pageCount = document.pages.length;
-  const numberOf = ({ id }: Page): number => document.pages.findIndex((other) => other.id === id) + 1;
 
   async function handleMove(pageId: string, typedPosition: string): Promise<void> {
     const toIndex = indexOfTypedPosition(typedPosition, pageCount);
@@ -39,7 +39,7 @@ export default function PageMenu({ document, page, onClose }: PageMenuProps): Re
     <>
       {page && (
         <ActionSheet
-          title={`Page ${numberOf(page)}`}
+          title={`Page ${pageNumberOf(document.pages, page.id)}`}
           actions={[
             editAction(page),
             hasWords(document.texts[page.id]) && {
@@ -56,7 +56,7 @@ export default function PageMenu({ document, page, onClose }: PageMenuProps): Re
       )}
       {moved && (
         <PromptDialog
-          title={`Move page ${numberOf(moved)}`}
+          title={`Move page ${pageNumberOf(document.pages, moved.id)}`}
           label={`New position, from 1 to ${pageCount}`}
           confirmLabel="Move"
           inputProps={{ inputMode: 'numeric' }}

@@ -12,6 +12,7 @@ import { useLeaveGuard } from '../../../components/common/hooks/useLeaveGuard';
 import IconButton from '../../../components/common/IconButton';
 import Screen from '../../../components/common/Screen';
 import TextField from '../../../components/common/TextField';
+import { pageNumberOf } from '../../../components/documents/pageNumberOf';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../styles/theme';
 
@@ -24,7 +25,7 @@ export default function TextEditor({ document, pageId }: TextEditorProps): React
   const [text, setText] = useState(openingText);
   const isChanged = text !== openingText;
   const problem = textProblem(text);
-  const pageNumber = document.pages.findIndex(({ id }) => id === pageId) + 1;
+  const pageNumber = pageNumberOf(document.pages, pageId);
 
   const leave = useLeaveGuard(isChanged);
   const save = useAction(async () => {
