@@ -43,6 +43,11 @@ export function contains(outer: Box, inner: Box): boolean {
   );
 }
 
+/** Whether the middle of `box` lies between the top and the bottom of `band`. */
+export function isBeside(box: Box, band: Box): boolean {
+  return band.top < centreY(box) && centreY(box) < band.bottom;
+}
+
 export function intersect(a: Box, b: Box): Box {
   return {
     left: Math.max(a.left, b.left),

@@ -1,4 +1,4 @@
-import { centreY, enclose, mirror, overlapX, typicalHeight, widthOf, type Box } from '../box';
+import { centreY, enclose, isBeside, mirror, overlapX, typicalHeight, widthOf, type Box } from '../box';
 import { median } from '../numbers';
 import { areOnSameRow, groupIntoRows, WIDEST_SPACE } from './rows';
 
@@ -10,9 +10,6 @@ const SHORTEST_PROSE = 7;
 const FEWEST_LINES = 3;
 /** Its width times its lines. Spaces between words line up by chance, but not for this long. */
 const SMALLEST_GUTTER = 6;
-
-const isBeside = (box: Box, margin: Box): boolean =>
-  margin.top < centreY(box) && centreY(box) < margin.bottom;
 
 function startsAt(box: Box, margin: Box, lineHeight: number): boolean {
   return (

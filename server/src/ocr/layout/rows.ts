@@ -1,8 +1,8 @@
 import {
   centreX,
-  centreY,
   enclose,
   heightOf,
+  isBeside,
   levelness,
   overlapX,
   overlapY,
@@ -32,7 +32,7 @@ function areSameSize(a: Box, b: Box): boolean {
 
 function standsBetween(barrier: Box, a: Box, b: Box): boolean {
   const areOnEitherSide = centreX(a) < centreX(barrier) !== centreX(b) < centreX(barrier);
-  return areOnEitherSide && [a, b].some((box) => barrier.top < centreY(box) && centreY(box) < barrier.bottom);
+  return areOnEitherSide && (isBeside(a, barrier) || isBeside(b, barrier));
 }
 
 function toRow<Item extends Box>(items: Item[]): Row<Item> {

@@ -1,4 +1,4 @@
-import { centreX, centreY, heightOf, overlapX, type Box, type Point } from '../box';
+import { centreX, heightOf, isBeside, overlapX, type Box, type Point } from '../box';
 import { steps } from '../numbers';
 import { valueAt } from '../picture/greyImage';
 import type { PhotoAndPaper } from '../picture/ground';
@@ -29,7 +29,7 @@ export function crossesRuledRows(
   sheet: Sheet,
 ): boolean {
   const beside = phrases
-    .filter((phrase) => gutter.top < centreY(phrase) && centreY(phrase) < gutter.bottom)
+    .filter((phrase) => isBeside(phrase, gutter))
     .filter((phrase) => overlapX(phrase, gutter) > -heightOf(phrase));
   const ruled = beside.filter((phrase) => {
     const nearSide = centreX(phrase) > centreX(gutter) ? 'left' : 'right';
