@@ -6,11 +6,11 @@ import { filesOf } from '../../src/app/documents/documentFiles';
 import { openDocument } from '../../src/app/documents/openDocument';
 import { deletePage, renameDocument } from '../../src/app/documents/organise';
 import { headKey } from '../../src/app/documents/storage/keys';
-import { importPdf } from '../../src/app/imports/importPdf';
 import { deleteAllData } from '../../src/app/settings/deleteAllData';
 import { settingsChanged } from '../../src/app/settings/settingsSlice';
 import { addSignature } from '../../src/app/signatures/saveSignature';
 import { backUp, contentsOf, freshApp, restore, rezip, type RunningApp } from '../helpers/backups';
+import { importFromFiles } from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
 import { plainPhoto } from '../helpers/testPhotos';
@@ -22,10 +22,8 @@ async function appInUse() {
   const app = await freshApp();
   const { phone, store } = app;
   const { id } = await addDocument(store, { title: 'Biology', texts: ['कोशिका والخلية 🧬'] });
-  phone.pickers.file = { name: 'Cells.pdf', bytes: await buildPdf(['Cells']) };
-  await store.dispatch(
-    importPdf({ documentId: id, file: await phone.pickers.pickFile(), askPassword: jest.fn() }),
-  );
+  const cells = { name: 'Cells.pdf', bytes: await buildPdf(['Cells']) };
+  await importFromFiles(phone, store, cells, { documentId: id });
   await addDocument(store, { title: 'History', photos: [await plainPhoto({ color: 'red' })], exam: EXAM });
   await store.dispatch(
     addSignature({ id: 'mine', width: 3, height: 1, createdAt: EXAM.setAt }, strToU8('png')),
