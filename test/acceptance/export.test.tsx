@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readPdf } from '../../dev/node/pdfium';
 import { readDocument } from '../../src/app/documents/storage/readDocument';
@@ -9,6 +9,7 @@ import { addBlueSignature } from '../helpers/editing';
 import { createPrintingPhone, findBlueSignature, placeOfOverlay } from '../helpers/exporting';
 import { importFromFiles } from '../helpers/libraryActions';
 import { openApp, tap } from '../helpers/openApp';
+import { layOutEditor } from '../helpers/pageEditor';
 import { attachmentsOf, bookmarksOf, buildPdf, largestOffset, pageTextsOf } from '../helpers/pdfs';
 import { addNotes } from '../helpers/studying';
 import { addDocument } from '../helpers/testDocuments';
@@ -34,9 +35,7 @@ async function openExport(mode = 'PDF') {
 
 async function editFirstPage(...buttons: string[]) {
   await tap('Edit page 1');
-  await fireEvent(await screen.findByTestId('stage'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 500 } },
-  });
+  await layOutEditor();
   for (const button of [...buttons, 'Save']) await tap(button);
 }
 
