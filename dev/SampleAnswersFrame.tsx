@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-export type SampleAnswersFrameProps = { children: ReactNode };
+import { colors } from '../src/styles/theme';
+
+type SampleAnswersFrameProps = { children: ReactNode };
 
 /** Puts a strip above the app, so that nobody takes a canned answer for a model's. */
 export default function SampleAnswersFrame({ children }: SampleAnswersFrameProps): ReactElement {
@@ -17,6 +19,6 @@ export default function SampleAnswersFrame({ children }: SampleAnswersFrameProps
 }
 
 const styles = StyleSheet.create({
-  strip: { backgroundColor: '#FEF3C7' },
-  label: { color: '#92400E', fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
+  strip: { backgroundColor: colors.warningTint },
+  label: { color: colors.warning, fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
 });

@@ -9,15 +9,8 @@ export async function chooseAiClient(serverUrl: string): Promise<Choice> {
   const server = createHttpAiClient(serverUrl);
   if (await hasModel(serverUrl)) return { ai: server, hasSampleAnswers: false };
 
-  const samples: AiClient = new FakeAiClient();
-  const ai: AiClient = {
-    ocr: (request, signal) => server.ocr(request, signal),
-    improve: (request, signal) => samples.improve(request, signal),
-    summary: (request, signal) => samples.summary(request, signal),
-    translate: (request, signal) => samples.translate(request, signal),
-    quiz: (request, signal) => samples.quiz(request, signal),
-  };
-  return { ai, hasSampleAnswers: true };
+  const { improve, summary, translate, quiz } = new FakeAiClient();
+  return { ai: { ocr: server.ocr, improve, summary, translate, quiz }, hasSampleAnswers: true };
 }
 
 async function hasModel(serverUrl: string): Promise<boolean> {

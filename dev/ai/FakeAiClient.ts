@@ -1,15 +1,3 @@
-import type {
-  ImproveRequest,
-  OcrReply,
-  OcrRequest,
-  QuizReply,
-  QuizRequest,
-  SummaryReply,
-  SummaryRequest,
-  TextReply,
-  TranslateRequest,
-} from '@dogear/contract';
-
 import type { AiClient } from '../../src/api/aiClient';
 import { AiFailure } from '../../src/api/aiFailure';
 import { wait } from '../../src/lib/wait';
@@ -67,19 +55,11 @@ export class FakeAiClient implements AiClient {
   }
 
   // Arrow functions, so that the dev entry can mix them with the real client's routes.
-  ocr = (request: OcrRequest, signal: AbortSignal): Promise<OcrReply> => this.answer('ocr', request, signal);
-
-  improve = (request: ImproveRequest, signal: AbortSignal): Promise<TextReply> =>
-    this.answer('improve', request, signal);
-
-  summary = (request: SummaryRequest, signal: AbortSignal): Promise<SummaryReply> =>
-    this.answer('summary', request, signal);
-
-  translate = (request: TranslateRequest, signal: AbortSignal): Promise<TextReply> =>
-    this.answer('translate', request, signal);
-
-  quiz = (request: QuizRequest, signal: AbortSignal): Promise<QuizReply> =>
-    this.answer('quiz', request, signal);
+  ocr: AiClient['ocr'] = (request, signal) => this.answer('ocr', request, signal);
+  improve: AiClient['improve'] = (request, signal) => this.answer('improve', request, signal);
+  summary: AiClient['summary'] = (request, signal) => this.answer('summary', request, signal);
+  translate: AiClient['translate'] = (request, signal) => this.answer('translate', request, signal);
+  quiz: AiClient['quiz'] = (request, signal) => this.answer('quiz', request, signal);
 
   private async answer<Name extends Route>(
     route: Name,
