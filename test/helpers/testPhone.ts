@@ -108,6 +108,8 @@ export class TestPhone {
 }
 
 function PdfPage({ uri, pageNumber, onShown }: PdfPageProps) {
+  if (!uri.startsWith('file://')) throw new Error(`A PDF view needs an absolute address: ${uri}`);
+  if (pageNumber < 1) throw new Error('PDF pages count from 1.');
   const announceShown = useEffectEvent(() => onShown?.());
   useEffect(() => announceShown(), [uri, pageNumber]);
   return createElement('View', { testID: 'pdf-page', uri, pageNumber });
