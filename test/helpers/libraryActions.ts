@@ -55,6 +55,11 @@ export async function takeShots(
     await store.dispatch(addShot(documentId, await phone.camera.takePhoto()));
 }
 
+/** Waits for the pages of the shots, which are found and drawn in the background. */
+export async function finishShots(store: AppStore) {
+  await store.dispatch((_dispatch, _getState, { shotQueue }) => shotQueue(() => {}));
+}
+
 /** Every document, in the order of their titles. */
 export async function openAll(store: AppStore) {
   const cards = selectCards(store.getState());

@@ -6,7 +6,14 @@ import { selectShots } from '../../src/app/scan/scanSlice';
 import { deleteAllData } from '../../src/app/settings/deleteAllData';
 import { DEFAULT_SETTINGS, selectSettings, settingsChanged } from '../../src/app/settings/settingsSlice';
 import { extractText } from '../../src/app/text/extractText';
-import { finishWrites, importFromFiles, namedFiles, openAll, takeShots } from '../helpers/libraryActions';
+import {
+  finishShots,
+  finishWrites,
+  importFromFiles,
+  namedFiles,
+  openAll,
+  takeShots,
+} from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
 import { TestPhone } from '../helpers/testPhone';
@@ -101,6 +108,19 @@ test('Delete all data empties the library, the caches and the exports', async ()
 
   expect(phone.disk.listFiles()).toEqual([]);
   expect(await allThatIsStored()).not.toContain(document.id);
+});
+
+test('Delete all data waits for a shot that is still being drawn', async () => {
+  const phone = new TestPhone();
+  const store = await phone.launch();
+  await takeShots(phone, store, 1);
+
+  await store.dispatch(deleteAllData());
+  const touchedFiles: string[] = [];
+  phone.disk.intercept = ({ target }) => target.startsWith('file:') && touchedFiles.push(target);
+  await finishShots(store);
+
+  expect(touchedFiles).toEqual([]);
 });
 
 test('Delete all data resets the settings', async () => {

@@ -6,6 +6,7 @@ import { DOCUMENTS_FOLDER, OWN_CACHE_FOLDER } from '../documents/documentFiles';
 import { isPartKey } from '../documents/storage/keys';
 import { markDisposable } from '../documents/storage/leftovers';
 import { forgetJobs } from '../jobs/forgetJobs';
+import { discardScan } from '../scan/storedScan';
 
 /** Where we and our libraries leave users' pages. The rest of the cache belongs to the system. */
 const CACHE_FOLDERS = [
@@ -20,8 +21,11 @@ const CACHE_FOLDERS = [
 
 export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
-    const { files, storage, writeQueue } = context;
+    const { files, storage, shotQueue, writeQueue } = context;
     await Promise.all(getState().jobs.map(({ documentId }) => dispatch(forgetJobs(documentId))));
+    await dispatch(discardScan());
+    // A shot that is being drawn cannot be stopped, and would write its files after the others had gone.
+    await shotQueue(() => {});
 
     await writeQueue(async () => {
       const documentIds = getState().library.map(({ id }) => id);
