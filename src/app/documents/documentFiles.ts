@@ -10,7 +10,7 @@ export const OWN_CACHE_FOLDER = 'dogear';
 
 const KEPT_PDF_FOLDER_NAME = 'export';
 
-export type FileRole = 'source' | 'page' | 'thumbnail' | 'original';
+export type FileRole = 'photo' | 'source' | 'page' | 'thumbnail' | 'original';
 
 export function folderOf(documentId: string): string {
   return `${DOCUMENTS_FOLDER}/${documentId}`;

@@ -2,6 +2,7 @@ import type { FileUri } from '../../device/files';
 import { ExplainedError, ignoreFailure } from '../../lib/errors';
 import { toRotation } from '../../lib/geometry';
 import type { AppThunk, RootState } from '../core/store';
+import { newFileUri } from '../documents/documentFiles';
 import { selectCard } from '../documents/librarySlice';
 import { checkRoom, selectRoom } from '../documents/pageLimit';
 import { prepareShot } from './prepareShot';
@@ -24,7 +25,7 @@ export function selectScannedDocumentId(state: RootState): string | null {
 export function addShot(documentId: string | null, cachedPhotoUri: FileUri): AppThunk<Promise<void>> {
   return async (dispatch, getState, { files, system }) => {
     const id = system.newId();
-    const photoUri = `${SCAN_FOLDER}/${id}.jpg`;
+    const photoUri = newFileUri(system, SCAN_FOLDER, 'photo', 'jpg');
     function append(scan: Scan): void {
       checkRoom(selectRoom(getState(), documentId), scan.shots.length + 1);
       if (scan.shots.length >= MAX_SHOTS) {
