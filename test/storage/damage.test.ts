@@ -3,7 +3,16 @@ import { deleteDocument } from '../../src/app/documents/deleteDocument';
 import { selectCard } from '../../src/app/documents/librarySlice';
 import { openDocument } from '../../src/app/documents/openDocument';
 import { rescueDocument } from '../../src/app/documents/rescueDocument';
-import { finishWrites, importFromFiles, openAll, photosOfWidths, widthsOf } from '../helpers/libraryActions';
+import { finishScan } from '../../src/app/scan/finishScan';
+import {
+  finishShots,
+  finishWrites,
+  importFromFiles,
+  openAll,
+  photosOfWidths,
+  takeShots,
+  widthsOf,
+} from '../helpers/libraryActions';
 import { buildPdf } from '../helpers/pdfs';
 import { addDocument } from '../helpers/testDocuments';
 import { TestPhone } from '../helpers/testPhone';
@@ -131,4 +140,32 @@ test('a rescue leaves out a photo that was only half written', async () => {
   await store.dispatch(rescueDocument(document.id));
 
   expect((await openAll(store)).map(widthsOf)).toEqual([[40, 50]]);
+});
+
+/** The third shot's page is never drawn, so only its photo is on the disk. */
+async function phoneKilledAtThirdShot() {
+  const phone = new TestPhone();
+  const store = await phone.launch();
+  phone.camera.scenes = await photosOfWidths(50, 30, 40);
+  for (const second of [1, 2]) {
+    phone.now = new Date(2027, 0, 8, 9, 0, second);
+    await takeShots(phone, store, 1);
+    await finishShots(store);
+  }
+  await takeShots(phone, store, 1);
+  phone.disk.killApp();
+  return phone;
+}
+
+test.each([
+  ['gone', (values) => values.delete('scan')],
+  ['corrupt', (values) => values.set('scan', '{')],
+])('the shots of a scan whose record is %s come back in order', async (_name, damage) => {
+  const phone = await phoneKilledAtThirdShot();
+  damage(phone.disk.values);
+
+  const store = await phone.launch();
+  await store.dispatch(finishScan(null));
+
+  expect((await openAll(store)).map(widthsOf)).toEqual([[50, 30, 40]]);
 });

@@ -5,7 +5,7 @@ import { cardsRebuilt } from '../documents/librarySlice';
 import { tidyLibrary } from '../documents/storage/leftovers';
 import { readLibrary } from '../documents/storage/readLibrary';
 import { restoreJobs } from '../jobs/restoreJobs';
-import { loadScan } from '../scan/storedScan';
+import { loadScan } from '../scan/loadScan';
 import { loadSignatures } from '../signatures/loadSignatures';
 import { connectionChanged } from './connectionSlice';
 import { createPersistedStore, type PersistedStore } from './persistedStore';

@@ -32,14 +32,19 @@ export function parseRecord<Value>(json: string | null, schema: z.ZodType<Value>
   return unlessDamaged(() => schema.parse(record));
 }
 
-/** The record under a key, or null when there is none. */
+/** Null when the record is missing or damaged. Android drops its whole database after one failed open. */
 export async function readRecord<Value>(
   storage: KeyValueStorage,
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   const json = await storage.getItem(key);
-  return json === null ? null : parseRecord(json, schema);
+  try {
+    return parseRecord(json, schema);
+  } catch (error) {
+    if (error instanceof DamagedDataError) return null;
+    throw error;
+  }
 }
 
 /** Replaces a small record in one step. When it rejects, the old record stands. */

@@ -31,6 +31,15 @@ export function newFileUri(system: System, folder: string, role: FileRole, exten
   return `${folder}/${system.now().getTime()}-${system.newId().slice(0, 8)}.${role}.${extension}`;
 }
 
+/** Oldest first. */
+export async function filesEndingIn(files: Files, folder: string, ending: string): Promise<string[]> {
+  const names = await files.list(files.libraryUri(folder));
+  return names
+    .filter((name) => name.endsWith(ending))
+    .sort()
+    .map((name) => `${folder}/${name}`);
+}
+
 export function filesOfPage(page: Page): string[] {
   return page.kind === 'image' ? [page.sourceUri, page.renderedUri, page.thumbnailUri] : [page.sourceUri];
 }

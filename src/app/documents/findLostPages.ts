@@ -3,7 +3,7 @@ import { NO_EDITS } from '../../imaging/edits';
 import { decodeImage, sizeOfImage } from '../../imaging/images';
 import { inspectPdf } from '../../pdf/inspectPdf';
 import type { Services } from '../core/services';
-import { folderOf } from './documentFiles';
+import { filesEndingIn, folderOf } from './documentFiles';
 import { isWholeJpeg, renderImagePage } from './imagePages';
 import { pdfRecords, workingUriOf } from './pdfPages';
 import type { Document, ImagePage } from './records';
@@ -14,7 +14,7 @@ type Contents = Pick<Document, 'pages' | 'pdfs'>;
 export async function findPhotos(services: Services, documentId: string): Promise<ImagePage[]> {
   const { files, skia, system } = services;
   const pages: ImagePage[] = [];
-  for (const sourceUri of await filesEndingIn(services, documentId, '.source.jpg')) {
+  for (const sourceUri of await filesEndingIn(files, folderOf(documentId), '.source.jpg')) {
     const bytes = await files.read(files.libraryUri(sourceUri));
     if (!isWholeJpeg(bytes)) continue;
     const sourceSize = withTemporaries((temporary) => sizeOfImage(temporary(decodeImage(skia, bytes))));
@@ -27,20 +27,11 @@ export async function findPhotos(services: Services, documentId: string): Promis
 export async function findPdfs(services: Services, documentId: string): Promise<Contents> {
   const { files, system } = services;
   const found: Contents[] = [];
-  for (const originalUri of await filesEndingIn(services, documentId, '.original.pdf')) {
+  for (const originalUri of await filesEndingIn(files, folderOf(documentId), '.original.pdf')) {
     const hasCopy = (await files.sizeOf(files.libraryUri(workingUriOf(originalUri)))) !== null;
     const workingUri = hasCopy ? workingUriOf(originalUri) : originalUri;
     const { pageSizes } = await inspectPdf(await files.read(files.libraryUri(workingUri)));
     found.push(pdfRecords(system, { name: 'Recovered.pdf', originalUri, workingUri }, pageSizes));
   }
   return { pages: found.flatMap(({ pages }) => pages), pdfs: found.flatMap(({ pdfs }) => pdfs) };
-}
-
-/** Oldest first. */
-async function filesEndingIn({ files }: Services, documentId: string, ending: string): Promise<string[]> {
-  const names = await files.list(files.libraryUri(folderOf(documentId)));
-  return names
-    .filter((name) => name.endsWith(ending))
-    .sort()
-    .map((name) => `${folderOf(documentId)}/${name}`);
 }

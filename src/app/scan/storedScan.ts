@@ -2,23 +2,12 @@ import { createNextState } from '@reduxjs/toolkit';
 
 import { ignoreFailure } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
-import { DamagedDataError, readRecord, removeKeys, writeRecord } from '../core/storedRecord';
+import { removeKeys, writeRecord } from '../core/storedRecord';
 import { filesOfPage, removeFiles } from '../documents/documentFiles';
-import { scanSchema, scanStored, type Scan } from './scanSlice';
+import { scanStored, type Scan } from './scanSlice';
 
-const SCAN_KEY = 'scan';
+export const SCAN_KEY = 'scan';
 export const SCAN_FOLDER = 'scan';
-
-export function loadScan(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
-    try {
-      dispatch(scanStored(await readRecord(storage, SCAN_KEY, scanSchema)));
-    } catch (error) {
-      // A damaged scan must not keep the library shut.
-      if (!(error instanceof DamagedDataError)) throw error;
-    }
-  };
-}
 
 /**
  * Stores a change to the scan and then shows it. Files that the scan does not end up naming are removed,

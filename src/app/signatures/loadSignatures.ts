@@ -4,25 +4,16 @@ import { withTemporaries } from '../../imaging/disposal';
 import { decodeImage, sizeOfImage } from '../../imaging/images';
 import type { Services } from '../core/services';
 import type { AppThunk } from '../core/store';
-import { DamagedDataError, readRecord } from '../core/storedRecord';
+import { readRecord } from '../core/storedRecord';
 import { signatureSchema, signaturesLoaded, type Signature } from './signaturesSlice';
 import { SIGNATURES_FOLDER, SIGNATURES_KEY, signatureUriOf } from './storedSignatures';
 
 /** Runs at launch, and only reads. */
 export function loadSignatures(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    dispatch(signaturesLoaded((await readList(services)) ?? (await listFromFiles(services))));
+    const signatures = await readRecord(services.storage, SIGNATURES_KEY, z.array(signatureSchema));
+    dispatch(signaturesLoaded(signatures ?? (await listFromFiles(services))));
   };
-}
-
-/** Null when the record is damaged or missing. Android drops its whole database after one failed open. */
-async function readList({ storage }: Services): Promise<Signature[] | null> {
-  try {
-    return await readRecord(storage, SIGNATURES_KEY, z.array(signatureSchema));
-  } catch (error) {
-    if (error instanceof DamagedDataError) return null;
-    throw error;
-  }
 }
 
 async function listFromFiles(services: Services): Promise<Signature[]> {

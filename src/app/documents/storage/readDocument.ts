@@ -14,7 +14,7 @@ type Heading = Pick<Document, 'id' | 'title' | 'createdAt' | 'updatedAt'>;
 /** Reads a whole document, without opening it in the store. */
 export async function readDocument(storage: KeyValueStorage, id: string): Promise<Document> {
   const head = await readHead(storage, id);
-  if (!head) throw new DamagedDataError('This document’s record is missing.');
+  if (!head) throw new DamagedDataError('This document’s record is missing or damaged.');
   const jsonOfPart = await readParts(storage, id, head.parts);
 
   return joinParts(head.card, (name, schema) => {
