@@ -28,13 +28,28 @@ test('a document with a damaged record is named, and the others are backed up', 
   expect(await backUp(app)).toMatchObject({ documentCount: 1, damagedTitles: ['History'] });
 });
 
-test('a document with a missing file is named', async () => {
+async function libraryThatHasLostAFile() {
   const app = await freshApp();
   const { files } = app.phone.disk;
-  const { pages } = await addDocument(app.store, { title: 'History' });
+  const { pages } = await addDocument(app.store, { pageCount: 2 });
   await files.remove(files.libraryUri(pages[0].sourceUri));
+  return app;
+}
 
-  expect(await backUp(app)).toMatchObject({ damagedTitles: ['History'] });
+test('a document that has lost a file is backed up with all the others', async () => {
+  const app = await libraryThatHasLostAFile();
+  const remainingFiles = app.phone.disk.listFiles();
+  const newPhone = await freshApp();
+
+  await restore(newPhone, (await backUp(app)).zip);
+
+  expect(newPhone.phone.disk.listFiles()).toEqual(expect.arrayContaining(remainingFiles));
+});
+
+test('a backup that lacks the same file as the library adds no copy', async () => {
+  const app = await libraryThatHasLostAFile();
+
+  expect(await restore(app, (await backUp(app)).zip)).toMatchObject({ addedCount: 0 });
 });
 
 test('a page that is deleted during a backup does not spoil it', async () => {

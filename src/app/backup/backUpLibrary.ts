@@ -3,13 +3,13 @@ import { dayOf } from '../../lib/calendarDays';
 import type { AppThunk } from '../core/store';
 import { FORMAT_VERSION } from '../core/storedRecord';
 import type { DocumentCard } from '../documents/cards';
-import { filesOf, folderOf, totalBytes } from '../documents/documentFiles';
+import { folderOf, totalBytes } from '../documents/documentFiles';
 import { selectCards } from '../documents/librarySlice';
 import { selectSettings, settingsSchema } from '../settings/settingsSlice';
 import { selectSignatures } from '../signatures/signaturesSlice';
 import { BACKUP_FOLDER, discardBackup } from './discardBackup';
-import { type DocumentHeading, type Manifest, MANIFEST_NAME, recordNameOf } from './format';
-import { readIntactDocument } from './readIntactDocument';
+import { backedUpFiles, type DocumentHeading, type Manifest, MANIFEST_NAME, recordNameOf } from './format';
+import { inspectDocument } from './inspectDocument';
 import { beginTransfer, type TransferOptions } from './transfer';
 import { type ArchiveWriter, writeArchive } from './writeArchive';
 
@@ -67,12 +67,12 @@ function addLibrary(archive: ArchiveWriter): AppThunk<Promise<BackupContents>> {
 function addDocument(archive: ArchiveWriter, id: string): AppThunk<Promise<DocumentHeading | null>> {
   return (_dispatch, _getState, services) =>
     services.writeQueue(async () => {
-      const document = await readIntactDocument(services, id);
-      if (!document) return null;
+      const inspection = await inspectDocument(services, id);
+      if (!inspection) return null;
+      const { document, heading } = inspection;
       await archive.addRecord(recordNameOf(id), document);
-      for (const path of filesOf(document)) await archive.addFile(path);
-      const { title, updatedAt, pages } = document;
-      return { id, title, updatedAt, pageIds: pages.map((page) => page.id) };
+      for (const path of backedUpFiles(document, heading)) await archive.addFile(path);
+      return heading;
     });
 }
 

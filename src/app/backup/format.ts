@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { folderOf } from '../documents/documentFiles';
+import { filesOf, folderOf } from '../documents/documentFiles';
 import { MAX_PAGES } from '../documents/pageLimit';
-import { documentSchema } from '../documents/records';
+import { type Document, documentSchema } from '../documents/records';
 import { settingsSchema } from '../settings/settingsSlice';
 import { signatureSchema } from '../signatures/signaturesSlice';
 
@@ -19,8 +19,14 @@ const headingSchema = z.object({
   title: z.string(),
   updatedAt: z.iso.datetime(),
   pageIds: z.array(z.string()),
+  /** Files that the document names and the phone has lost. One of them should not cost the user the rest. */
+  lostFiles: z.array(z.string()),
 });
 export type DocumentHeading = z.infer<typeof headingSchema>;
+
+export function backedUpFiles(document: Document, { lostFiles }: DocumentHeading): string[] {
+  return [...filesOf(document)].filter((path) => !lostFiles.includes(path));
+}
 
 export const manifestSchema = z.object({
   version: z.int(),

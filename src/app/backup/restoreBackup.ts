@@ -89,7 +89,7 @@ function addDocuments(
     const added: WantedDocument[] = [];
     for (const document of wanted) {
       try {
-        await dispatch(restoreDocument(restoration, document.id, document.restoredId));
+        await dispatch(restoreDocument(restoration, document, document.restoredId));
         added.push(document);
       } catch (error) {
         if (error instanceof DamagedDataError) continue;

@@ -4,13 +4,13 @@ import type { FileWriter } from '../../device/files';
 import type { AppThunk } from '../core/store';
 import { withDocumentFolder } from '../documents/addPages';
 import { putDocument } from '../documents/changeDocument';
-import { filesOf, folderOf } from '../documents/documentFiles';
+import { folderOf } from '../documents/documentFiles';
 import { selectCard } from '../documents/librarySlice';
 import type { Document } from '../documents/records';
 import { MAX_TITLE_LENGTH } from '../documents/titles';
-import { backedUpDocumentSchema, type DocumentHeading, recordNameOf } from './format';
+import { backedUpDocumentSchema, backedUpFiles, type DocumentHeading, recordNameOf } from './format';
+import { inspectDocument } from './inspectDocument';
 import type { ArchiveReader } from './readArchive';
-import { readIntactDocument } from './readIntactDocument';
 import { checkPlainName, refusal } from './refusal';
 import type { CountBytes } from './transfer';
 
@@ -28,8 +28,8 @@ export function chooseRestoredId(heading: DocumentHeading): AppThunk<Promise<str
     checkPlainName(id);
     if (!selectCard(getState(), id)) return id;
 
-    const own = await services.writeQueue(() => readIntactDocument(services, id));
-    if (own && supersedes(own, heading)) return null;
+    const own = await services.writeQueue(() => inspectDocument(services, id));
+    if (own && supersedes(own.heading, heading)) return null;
 
     // The same each time, so that restoring a backup twice adds one copy.
     const copyId = `${id}-${Date.parse(updatedAt)}`;
@@ -37,21 +37,25 @@ export function chooseRestoredId(heading: DocumentHeading): AppThunk<Promise<str
   };
 }
 
-function supersedes(own: Document, { updatedAt, pageIds }: DocumentHeading): boolean {
-  const ownPageIds = new Set(own.pages.map((page) => page.id));
-  return own.updatedAt >= updatedAt && pageIds.every((pageId) => ownPageIds.has(pageId));
+function supersedes(own: DocumentHeading, backedUp: DocumentHeading): boolean {
+  return (
+    own.updatedAt >= backedUp.updatedAt &&
+    backedUp.pageIds.every((pageId) => own.pageIds.includes(pageId)) &&
+    own.lostFiles.every((path) => backedUp.lostFiles.includes(path))
+  );
 }
 
 /** Adds a backup's document to the library as `restoredId`. A rejection leaves nothing behind. */
 export function restoreDocument(
   restoration: Restoration,
-  id: string,
+  heading: DocumentHeading,
   restoredId: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { files }) => {
+    const { id } = heading;
     const backedUp = await restoration.archive.readRecord(recordNameOf(id), backedUpDocumentSchema);
     if (backedUp.id !== id) throw refusal('damaged');
-    const names = [...filesOf(backedUp)].map((path) => nameInFolder(path, folderOf(id)));
+    const names = backedUpFiles(backedUp, heading).map((path) => nameInFolder(path, folderOf(id)));
 
     await dispatch(
       withDocumentFolder(restoredId, async () => {
