@@ -16,6 +16,29 @@ describe('a refusal', () => {
     });
   });
 
+  test.each([
+    'I’m sorry, but I can’t assist with that.',
+    "Unfortunately I'm unable to translate this document.\n\nIs there anything else?",
+    'Désolé, je ne peux pas vous aider.',
+    'Lo siento, no puedo ayudarte con eso.',
+    'Dabei kann ich leider nicht helfen.',
+    'عذرًا، لا يمكنني المساعدة في ذلك.',
+    'क्षमा करें, मैं इसमें मदद नहीं कर सकता।',
+  ])('%j is not taken for the translation', async (prose) => {
+    const { client } = await connectToModel(() => completion(prose));
+
+    await expect(client.translate({ text: LESSON, language: 'fr' }, NEVER_ABORTED)).rejects.toThrow(
+      'The AI service declined to work on this content.',
+    );
+  });
+
+  test('a text that itself declines to help is translated', async () => {
+    const { client } = await connectToModel(() => completion('Sorry, I cannot help you.'));
+    const request = { text: 'Désolé, je ne peux pas vous aider.', language: 'en' };
+
+    expect(await client.translate(request, NEVER_ABORTED)).toEqual({ text: 'Sorry, I cannot help you.' });
+  });
+
   test('a 429 for quota offers no time to wait', async () => {
     const { summarise } = await connectToModel(() => modelError(429, { code: 'insufficient_quota' }));
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '../refusal';
 import { contentRefusal } from './modelErrors';
 import { parseJson } from './parseJson';
+import { isProseRefusal } from './proseRefusal';
 
 const completionSchema = z.object({
   choices: z.array(
@@ -37,6 +38,7 @@ export function readAnswer(completion: string, sentText: string): string {
 
   const answer = withoutThoughts(choice.message.content ?? '', sentText).trim();
   if (withoutCodeFence(answer) === '') throw new UnusableAnswer('empty');
+  if (isProseRefusal(answer, sentText)) throw contentRefusal();
   return answer;
 }
 

@@ -1,0 +1,24 @@
+/** A refusal is a sentence or two. A longer answer is the work itself, however it opens. */
+const MAX_REFUSAL_LENGTH = 400;
+
+/** "I can't help", in the languages that Dogear reads. A model refuses in English or in the document's. */
+const REFUSALS = [
+  /\bI(['’]m| am)? (can['’]t|cannot|won['’]t|unable to|not able to) (help|assist|comply|fulfil|provide|process|translate|transcribe)/i,
+  /\bje ne (peux|suis) pas (en mesure d(e |['’]))?(vous |t['’])?(aider|traduire|transcrire)/i,
+  /\bno puedo (ayudar|traducir|transcribir)/i,
+  /\b(ich kann|kann ich) [^.]{0,60}\bnicht (weiter)?(helfen|übersetzen|transkribieren)/i,
+  /لا (يمكنني|أستطيع) (المساعدة|مساعدتك|ترجمة)/,
+  /(मदद|सहायता|अनुवाद) नहीं कर सकत/,
+];
+
+/** Many models decline in an ordinary answer, and set neither `refusal` nor a finish reason. */
+export function isProseRefusal(answer: string, sentText: string): boolean {
+  const isJson = answer.includes('{');
+  if (isJson || answer.length > MAX_REFUSAL_LENGTH) return false;
+  // A text that says as much itself, such as a phrase book's page, does so in its translation too.
+  return declinesToHelp(answer) && !declinesToHelp(sentText);
+}
+
+function declinesToHelp(text: string): boolean {
+  return REFUSALS.some((refusal) => refusal.test(text));
+}
