@@ -24,6 +24,10 @@ export function paperOfRegion(regionCode: string | null): Paper {
   return LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4';
 }
 
+export function isLandscape({ width, height }: Size): boolean {
+  return width > height;
+}
+
 /** The sheet that an image is printed on: portrait or landscape, as the image is. */
 export function sheetFor(image: Size, paper: Paper): Size {
   return turnToSuit(PAPER_SIZES[paper], image);
@@ -38,5 +42,5 @@ export function printedSize(image: Size): Size {
 }
 
 function turnToSuit(portrait: Size, image: Size): Size {
-  return rotateSize(portrait, image.width > image.height ? 90 : 0);
+  return rotateSize(portrait, isLandscape(image) ? 90 : 0);
 }

@@ -3,7 +3,7 @@ import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
 import type { Files, FileUri } from '../../device/files';
 import { ExplainedError } from '../../lib/errors';
 import type { Size } from '../../lib/geometry';
-import { printedSize, sheetFor } from '../../lib/sheet';
+import { isLandscape, printedSize, sheetFor } from '../../lib/sheet';
 import { copyPages } from '../copyPages';
 import { toBatches } from './batches';
 import { placeOnSheet } from './placeOnSheet';
@@ -23,8 +23,8 @@ export const IMAGE_CSS = 'div + div { page-break-before: always } img { display:
 
 /** One print has one sheet size, so portrait and landscape images go into different batches. */
 export function batchImages<Image extends PrintableImage>(images: Image[]): Image[][] {
-  const portrait = images.filter(({ width, height }) => width <= height);
-  const landscape = images.filter(({ width, height }) => width > height);
+  const portrait = images.filter((image) => !isLandscape(image));
+  const landscape = images.filter(isLandscape);
   return [portrait, landscape].flatMap((alike) =>
     toBatches(alike, { ...BATCH_LIMITS, weightOf: (image) => image.byteCount }),
   );
