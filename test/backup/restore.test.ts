@@ -32,16 +32,11 @@ async function appInUse() {
   return { ...app, id };
 }
 
-async function renameLater({ phone, store }: RunningApp, id: string, title: string) {
-  phone.now = new Date(Date.now() + 60_000);
-  await store.dispatch(renameDocument(id, title));
-}
-
 /** A second phone that has "Biology" as it was, and a backup in which it has become "Cells". */
 async function phoneBehindBackup() {
   const [first, second] = [await appInUse(), await freshApp()];
   await restore(second, (await backUp(first)).zip);
-  await renameLater(first, first.id, 'Cells');
+  await first.store.dispatch(renameDocument(first.id, 'Cells'));
   return { app: second, id: first.id, zip: (await backUp(first)).zip };
 }
 
@@ -97,7 +92,7 @@ test('a restore adds to the documents that are there', async () => {
 test('a document that was edited after the backup stays as it is', async () => {
   const app = await appInUse();
   const { zip } = await backUp(app);
-  await renameLater(app, app.id, 'Cells');
+  await app.store.dispatch(renameDocument(app.id, 'Cells'));
 
   expect(await restore(app, zip)).toMatchObject({ addedCount: 0, keptCount: 2 });
   expect(titlesOn(app)).toEqual(['Cells', 'History']);

@@ -32,9 +32,8 @@ test('an answer to shuffled options is saved by the option’s own place', async
 });
 
 test('practice does not count as editing the document', async () => {
-  const { phone, store, questions, saved } = await startWithQuiz();
+  const { store, questions, saved } = await startWithQuiz();
   const { updatedAt } = await saved();
-  phone.now = new Date(Date.now() + 60_000);
 
   await store.dispatch(recordAnswer(rightAnswer(questions[0])));
 

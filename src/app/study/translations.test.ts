@@ -43,11 +43,10 @@ test('the summary is translated with its key points', async () => {
 });
 
 test('a new summary outdates the translation of the old one', async () => {
-  const { phone, summarise, translate, saved } = await studyOf();
+  const { summarise, translate, saved } = await studyOf();
   await summarise();
   await translate('fr', 'summary');
 
-  phone.now = new Date(Date.now() + 60_000);
   await summarise();
 
   const { translations, summary } = await saved();
