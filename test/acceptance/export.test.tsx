@@ -40,10 +40,10 @@ async function editFirstPage(...buttons: string[]) {
 }
 
 async function share(button = 'Share') {
-  const sharedCount = phone.shared.length;
+  const sharedCount = phone.sharing.shared.length;
   await tap(button);
-  await waitFor(() => expect(phone.shared.length).toBe(sharedCount + 1));
-  return phone.shared[sharedCount];
+  await waitFor(() => expect(phone.sharing.shared.length).toBe(sharedCount + 1));
+  return phone.sharing.shared[sharedCount];
 }
 
 test('check 5: a signature is at the same position in the exported PDF', async () => {
@@ -129,7 +129,7 @@ test('a phone in the United States saves on Letter paper', async () => {
   await tap('Save');
 
   await screen.findByText('Saved');
-  expect((await readPdf(phone.saved[0].bytes))[0]).toMatchObject({ width: 612, height: 792 });
+  expect((await readPdf(phone.sharing.saved[0].bytes))[0]).toMatchObject({ width: 612, height: 792 });
 });
 
 test('a quiz handout is a student’s copy and a separate key', async () => {

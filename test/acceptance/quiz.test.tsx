@@ -109,8 +109,9 @@ describe('Review', () => {
   test('the Library’s card starts a round, in which a missed question comes back', async () => {
     const { phone, store, addQuiz } = await startWithNotes();
     const [question] = await addQuiz();
+    phone.now = new Date(2027, 2, 1, 12);
     await store.dispatch(recordAnswer(wrongAnswer(question)));
-    phone.now = new Date(Date.now() + 60 * 60 * 1000);
+    phone.now = new Date(2027, 2, 1, 13);
     await openApp(phone);
 
     await tap(/1 question to review/);

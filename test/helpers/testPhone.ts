@@ -1,6 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import path from 'node:path';
 import { createElement, useEffect, useEffectEvent } from 'react';
 
 import { FakeAiClient } from '../../dev/ai/FakeAiClient';
@@ -13,8 +12,8 @@ import type { PdfPageProps } from '../../src/device/pdfViews';
 import type { Locale, System } from '../../src/device/system';
 import { createTestCamera } from './testCamera';
 import { TestDisk } from './testDisk';
-import type { TestFile } from './testPhotos';
 import { TestPickers } from './testPickers';
+import { TestSharing } from './testSharing';
 
 const phones: TestPhone[] = [];
 
@@ -30,15 +29,15 @@ export class TestPhone {
   readonly disk = new TestDisk();
   readonly camera = createTestCamera(this.disk);
   readonly pickers = new TestPickers(this.disk);
+  readonly sharing = new TestSharing(this.disk);
   readonly ai = new FakeAiClient();
-  /** The files handed to the share sheet, and those saved to a folder. */
-  readonly shared: TestFile[] = [];
-  readonly saved: TestFile[] = [];
   clipboard = '';
   hasOpenedSettings = false;
   locale: Locale = { languageTag: 'en-GB', regionCode: 'GB' };
-  /** Null for the real time. */
+  /** Stops the clock at a time of the test's choosing. */
   now: Date | null = null;
+  /** The same on every run. Each reading takes a millisecond, so no two moments tie. */
+  private runningTime = new Date(2025, 0, 6, 12).getTime();
   private isOnline = true;
   private readonly connectionListeners = new Set<(isOnline: boolean) => void>();
 
@@ -60,10 +59,6 @@ export class TestPhone {
   /** The services of one launch. */
   async createServices(): Promise<Services> {
     const { files, storage } = this.disk.connect();
-    const receive = async (uri: string) => ({
-      name: decodeURIComponent(path.basename(uri)),
-      bytes: await files.read(uri),
-    });
     return {
       ai: this.ai,
       camera: this.camera,
@@ -75,10 +70,7 @@ export class TestPhone {
       pickers: this.pickers,
       PictureView: (props) => createElement('View', { testID: 'picture', ...props }),
       printer: { printToFile: missing('printer') },
-      sharing: {
-        share: async (uri) => void this.shared.push(await receive(uri)),
-        saveToFolder: async (uri) => this.saved.push(await receive(uri)) > 0,
-      },
+      sharing: this.sharing,
       skia: await loadSkia(),
       storage,
       system: this.createSystem(),
@@ -90,7 +82,7 @@ export class TestPhone {
   private createSystem(): System {
     return {
       appVersion: '1.2.3',
-      now: () => new Date(this.now ?? Date.now()),
+      now: () => new Date(this.now ?? this.runningTime++),
       locale: () => this.locale,
       newId: () => randomUUID(),
       sha256: async (text) => createHash('sha256').update(text).digest('hex'),

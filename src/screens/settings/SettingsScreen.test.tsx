@@ -66,11 +66,11 @@ test('Delete all data empties the Library', async () => {
 test('a shared backup brings the library back', async () => {
   await tap('Back up library');
   await tap('Share');
-  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  await waitFor(() => expect(phone.sharing.shared).toHaveLength(1));
   await tap('Close');
   await deleteAllData();
 
-  phone.pickers.file = phone.shared[0];
+  phone.pickers.file = phone.sharing.shared[0];
   await tap('Restore');
   await tap('OK');
   await tap('Back');
