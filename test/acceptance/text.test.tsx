@@ -4,6 +4,7 @@ import { SAMPLE_PAGE_TEXT, sampleReading } from '../../dev/ai/sampleAnswers';
 import { drawPdfPageAsPng } from '../../dev/node/pdfium';
 import { createHttpAiClient } from '../../src/api/httpAiClient';
 import { colors } from '../../src/styles/theme';
+import { Gate } from '../helpers/gate';
 import { openApp, tap } from '../helpers/openApp';
 import { buildPdf } from '../helpers/pdfs';
 import { startServer } from '../helpers/startServer';
@@ -43,13 +44,17 @@ describe('with the real server', () => {
   afterAll(() => server.stop());
 
   test('check 6: Extract text goes from pending to done, and shows the printed words', async () => {
-    phone.overrides.ai = createHttpAiClient(server.url);
+    const client = createHttpAiClient(server.url);
+    const network = new Gate();
+    phone.overrides.ai = { ...client, ocr: (...call) => network.opened.then(() => client.ocr(...call)) };
     const bytes = await drawPdfPageAsPng(await buildPdf([PRINTED_LINE]), 1, 2);
     await openDocument({ photos: [{ name: 'scan.png', bytes }] });
+    const release = network.hold();
 
     await tap('Extract text');
 
     expect(await screen.findByText('Pending')).toBeVisible();
+    release();
     expect(await screen.findByText('Done')).toBeVisible();
     expect(screen.getByText(PRINTED_LINE)).toBeVisible();
   });

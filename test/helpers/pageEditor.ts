@@ -37,9 +37,9 @@ export async function touch(gesture: string, [first, ...moves]: object[]) {
       { ...first, state: State.ACTIVE },
       ...moves,
     ]);
-    // Reanimated applies what the gesture has changed in the frames that follow.
-    await new Promise((resolve) => setTimeout(resolve, 50));
   });
+  // Reanimated starts to follow a view's shared values in the frame after the view is rendered.
+  await act(() => new Promise(requestAnimationFrame));
 }
 
 /** `shift` is in fractions of the page. */

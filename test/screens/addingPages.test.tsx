@@ -161,8 +161,9 @@ describe('an import', () => {
 
   test('is finished at launch if Android closed the app behind the gallery', async () => {
     const { phone } = await openLibrary();
-    phone.pickers.pickImages = () => new Promise(() => {});
+    phone.pickers.pickImages = jest.fn(() => new Promise(() => {}));
     await tap('Gallery');
+    await waitFor(() => expect(phone.pickers.pickImages).toHaveBeenCalled());
     phone.pickers.pendingPhotos = [await plainPhoto()];
 
     await restartApp(phone);

@@ -25,4 +25,4 @@ test('on SIGTERM a running request is answered before the server exits', async (
 
   expect(reply).toEqual({ text: 'Oxygen' });
   expect(await exitCode).toBe(0);
-}, 60_000);
+});

@@ -41,7 +41,8 @@ test('the language of the first page read is the hint for the rest', async () =>
   await extract();
 
   const hints = app.phone.ai.requests.ocr.map(({ language }) => language);
-  expect([hints[0], hints[3]]).toEqual([undefined, 'fr']);
+  // Three pages start at once, and the fourth can overtake the slower ones.
+  expect(hints.sort()).toEqual(['fr', undefined, undefined, undefined]);
 });
 
 test('an imported PDF is sent a page at a time', async () => {
