@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { FileUri } from './files';
 
 export interface Shutter {
-  /** Takes a photo and leaves it in the cache. */
+  /** Takes one photo at a time and leaves it in the cache. It can still arrive after the viewfinder has gone. */
   takePhoto(): Promise<FileUri>;
 }
 
@@ -15,7 +15,7 @@ export type ViewfinderProps = {
 };
 
 export interface Camera {
-  /** Fills its parent. Its shutter works once `onReady` has been called. */
+  /** Fills its parent. Its shutter works once `onReady` has been called, unless `onFailure` has too. */
   Viewfinder: ComponentType<ViewfinderProps>;
   isAllowed(): Promise<boolean>;
   /** Shows the system's question, where the system still asks it, and gives the answer. */

@@ -11,9 +11,9 @@ import { plainPhoto } from '../helpers/testPhotos';
 
 const JUNK = Uint8Array.of(1, 2, 3);
 
-async function openCamera({ hasPermission = true } = {}) {
+async function openCamera({ hasPermission = true, isUsedByAnotherApp = false } = {}) {
   const phone = new TestPhone();
-  phone.camera.hasPermission = hasPermission;
+  Object.assign(phone.camera, { hasPermission, isUsedByAnotherApp });
   await openApp(phone);
   await tap('Scan');
   return phone;
@@ -37,6 +37,26 @@ describe('the camera', () => {
     await tap('Turn torch on');
 
     expect(screen.getByTestId('viewfinder')).toHaveProp('isTorchOn', true);
+  });
+
+  test('has no shutter until it is ready', async () => {
+    const { phone } = await openLibrary();
+    phone.camera.hold();
+
+    await tap('Scan');
+
+    await screen.findByTestId('viewfinder');
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+
+  test('has no shutter while it takes a photo', async () => {
+    const phone = await openCamera();
+    await takePhotos(1);
+    phone.camera.hold();
+
+    await tap('Take photo');
+
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
   });
 
   test('lets a shot be removed from the tray', async () => {
@@ -93,6 +113,26 @@ describe('the camera', () => {
 
     expect(screen.getByText(/A document can hold 200 pages/)).toBeVisible();
     expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+});
+
+describe('a camera that another app is using', () => {
+  test('has no shutter', async () => {
+    await openCamera({ isUsedByAnotherApp: true });
+
+    await screen.findByText('The camera didn’t start');
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+
+  test('starts with Retry once it is free', async () => {
+    const phone = await openCamera({ isUsedByAnotherApp: true });
+    await screen.findByText('The camera didn’t start');
+    phone.camera.isUsedByAnotherApp = false;
+
+    await tap('Retry');
+    await takePhotos(1);
+
+    expect(screen.getByText('1 of 50 pages')).toBeVisible();
   });
 });
 

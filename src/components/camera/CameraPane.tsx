@@ -1,5 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../app/core/services';
@@ -28,12 +28,16 @@ export default function CameraPane({
 }: CameraPaneProps): ReactElement {
   const { camera, system } = useServices();
   const permission = useCameraPermission();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const openSettings = useAction(() => system.openSettings());
 
-  function handleFailure(): void {
-    setHasFailed(true);
-    onReadyChange(false);
+  const hasFailed = status === 'failed';
+  const isReady = status === 'ready';
+  useEffect(() => onReadyChange(isReady), [isReady, onReadyChange]);
+
+  /** An iPhone says that its camera is ready even when it has just failed to start. */
+  function handleReady(): void {
+    setStatus((latest) => (latest === 'failed' ? latest : 'ready'));
   }
 
   if (permission !== 'denied' && !hasFailed) {
@@ -43,8 +47,8 @@ export default function CameraPane({
           <camera.Viewfinder
             ref={shutter}
             isTorchOn={isTorchOn}
-            onReady={() => onReadyChange(true)}
-            onFailure={handleFailure}
+            onReady={handleReady}
+            onFailure={() => setStatus('failed')}
           />
         )}
       </View>
@@ -59,7 +63,7 @@ export default function CameraPane({
           <ErrorState
             title="The camera didn’t start"
             message="Another app may be using it."
-            onRetry={() => setHasFailed(false)}
+            onRetry={() => setStatus('starting')}
           >
             {galleryButton}
           </ErrorState>
