@@ -93,6 +93,17 @@ test('check 12: a full study pack is one sectioned PDF, with the original attach
   expect(await share('Share Slides.pdf')).toEqual(slides);
 });
 
+test('an original cannot be shared while the pack’s share sheet is up', async () => {
+  const slides = { name: 'Slides.pdf', bytes: await buildPdf(['Slide one']) };
+  await importFromFiles(phone, store, slides, { documentId: notes.documentId });
+  await openExport('Study pack');
+  phone.sharing.hold();
+
+  await share('Create study pack');
+
+  expect(await screen.findByRole('button', { name: 'Share Slides.pdf', disabled: true })).toBeVisible();
+});
+
 test('a part that the document lacks cannot be ticked', async () => {
   await openExport('Study pack');
 

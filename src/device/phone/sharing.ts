@@ -11,7 +11,11 @@ const TYPES = {
 };
 
 export const phoneSharing: Sharing = {
-  share: (uri, type) => shareAsync(uri, TYPES[type]),
+  async share(uri, type) {
+    // Android would open the sheet even for a file that it has cleared from the cache.
+    if (!new File(uri).exists) throw new Error('There is no file to share.');
+    await shareAsync(uri, TYPES[type]);
+  },
 
   async saveToFolder(uri) {
     const folder = await pickFolder();

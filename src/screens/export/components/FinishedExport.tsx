@@ -2,10 +2,12 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
+import { useAppDispatch } from '../../../app/core/hooks';
 import { useServices } from '../../../app/core/services';
-import type { Document } from '../../../app/documents/records';
+import type { Document, ImportedPdf } from '../../../app/documents/records';
 import type { ExportedFile } from '../../../app/exports/drafts';
 import type { ExportRequest } from '../../../app/exports/exportRequest';
+import { shareOriginal } from '../../../app/exports/originals';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import { useAction } from '../../../components/common/hooks/useAction';
@@ -28,6 +30,7 @@ export default function FinishedExport({
   request,
   files,
 }: FinishedExportProps): ReactElement {
+  const dispatch = useAppDispatch();
   const { sharing } = useServices();
   const showToast = useToast();
   const [shownUri, setShownUri] = useState<string>();
@@ -38,7 +41,12 @@ export default function FinishedExport({
   const listsOriginals =
     request.kind === 'pack' ? request.parts.includes('originals') : request.kind === 'pdf';
 
-  const share = useAction(() => sharing.share(file.uri, 'pdf'), 'The PDF couldn’t be shared.');
+  // One action for every file, because Android refuses a second share sheet.
+  const share = useAction(
+    (original?: ImportedPdf) =>
+      original ? dispatch(shareOriginal(document.id, original)) : sharing.share(file.uri, 'pdf'),
+    'The PDF couldn’t be shared.',
+  );
   const save = useAction(async () => {
     if (await sharing.saveToFolder(file.uri, 'pdf')) showToast('Saved');
   }, 'The PDF couldn’t be saved there. Try another folder.');
@@ -61,7 +69,9 @@ export default function FinishedExport({
     >
       {tabs.length > 1 && <SegmentedTabs options={tabs} value={file.uri} onChange={setShownUri} />}
       <PdfPreview file={file} />
-      {listsOriginals && document.pdfs.length > 0 && <OriginalRows document={document} />}
+      {listsOriginals && document.pdfs.length > 0 && (
+        <OriginalRows pdfs={document.pdfs} isSharing={share.isBusy} onShare={share.run} />
+      )}
     </Screen>
   );
 }
