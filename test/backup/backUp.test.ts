@@ -65,6 +65,19 @@ test('a page that is deleted during a backup does not spoil it', async () => {
   expect(await restore(await freshApp(), zip)).toMatchObject({ addedCount: 1 });
 });
 
+test('progress is reported before a large file has been copied whole', async () => {
+  const app = await freshApp();
+  const { files } = app.phone.disk;
+  const photoUri = files.libraryUri((await addDocument(app.store)).pages[0].sourceUri);
+  await files.remove(photoUri);
+  await files.write(photoUri, new Uint8Array(5_000_000));
+  const onProgress = jest.fn();
+
+  await backUp(app, { onProgress });
+
+  expect(onProgress.mock.calls[0][0].doneBytes).toBeLessThan(5_000_000);
+});
+
 test('a backup that would not fit says how much to free', async () => {
   const app = await freshApp();
   await addDocument(app.store);

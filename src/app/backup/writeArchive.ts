@@ -4,7 +4,7 @@ import type { FileUri } from '../../device/files';
 import { ignoreFailure } from '../../lib/errors';
 import type { Services } from '../core/services';
 import type { CountBytes } from './transfer';
-import { readInChunks } from './zip/readInChunks';
+import { type ChunkHandler, readInChunks } from './zip/readInChunks';
 import { writeZip } from './zip/writeZip';
 
 export interface ArchiveWriter {
@@ -22,13 +22,17 @@ export async function writeArchive<Result>(
   const writer = await files.openWriter(uri);
   const zip = writeZip(writer, system.now());
 
-  async function addFile(path: string): Promise<void> {
-    const size = (await files.sizeOf(files.libraryUri(path))) ?? 0;
-    const reader = await files.openReader(files.libraryUri(path));
-    await zip
-      .add(path, (onChunk) => readInChunks(reader, { offset: 0, size }, onChunk))
-      .finally(reader.close);
-    await countBytes(size);
+  function addFile(path: string): Promise<void> {
+    return zip.add(path, (onChunk) => readAndCount(files.libraryUri(path), onChunk));
+  }
+
+  async function readAndCount(file: FileUri, onChunk: ChunkHandler): Promise<void> {
+    const size = (await files.sizeOf(file)) ?? 0;
+    const reader = await files.openReader(file);
+    await readInChunks(reader, { offset: 0, size }, async (chunk) => {
+      await onChunk(chunk);
+      await countBytes(chunk.length);
+    }).finally(reader.close);
   }
 
   function addRecord(name: string, record: unknown): Promise<void> {
