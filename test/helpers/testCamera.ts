@@ -37,8 +37,8 @@ export function createTestCamera(disk: TestDisk) {
       async takePhoto() {
         if (status.current !== 'ready') throw new Error(`The camera is ${status.current}.`);
         status.current = 'shooting';
-        const uri = await takePhoto();
         await gate.opened;
+        const uri = await takePhoto();
         status.current = 'ready';
         return uri;
       },

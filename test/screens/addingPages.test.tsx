@@ -102,6 +102,21 @@ describe('the camera', () => {
     await waitFor(() => expect(phone.disk.listFiles()).toEqual([]));
   });
 
+  test('drops a photo that arrives after its scan was discarded', async () => {
+    const phone = await openCamera();
+    await takePhotos(1);
+    const release = phone.camera.hold();
+    for (const name of ['Take photo', 'Close camera', 'Discard']) await tap(name);
+    await screen.findByText('No documents yet');
+    phone.disk.intercept = jest.fn();
+
+    release();
+
+    const removal = { kind: 'remove', target: expect.stringContaining('/Camera/') };
+    await waitFor(() => expect(phone.disk.intercept).toHaveBeenCalledWith(removal));
+    expect(screen.queryByText('Continue your scan')).toBeNull();
+  });
+
   test('stops at a document’s 200th page, and says why', async () => {
     const phone = new TestPhone();
     const reader = { name: 'Reader.pdf', bytes: await buildPdf(Array(199).fill('')) };

@@ -24,7 +24,7 @@ import { useTray } from './hooks/useTray';
 export default function CaptureScreen({ navigation, route }: RouteProps<'Capture'>): ReactElement {
   const documentId = route.params.documentId ?? null;
   const dispatch = useAppDispatch();
-  const { system } = useServices();
+  const { files, system } = useServices();
   const shutter = useRef<Shutter>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -38,6 +38,8 @@ export default function CaptureScreen({ navigation, route }: RouteProps<'Capture
   const shoot = useAction(async () => {
     if (!shutter.current) return;
     const photoUri = await shutter.current.takePhoto();
+    // An iPhone delivers the photo even after the user has left, which would bring a discarded scan back.
+    if (!navigation.isFocused()) return files.remove(photoUri);
     // Only now may the user turn the page.
     system.vibrate();
     await dispatch(addShot(documentId, photoUri));
