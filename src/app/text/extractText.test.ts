@@ -119,6 +119,17 @@ test('a late reply never brings back a deleted page', async () => {
   expect([Object.keys(app.document().texts), job().status]).toEqual([[app.pages[1].id], 'done']);
 });
 
+test('a page that is deleted just before its photo is opened does not fail the job', async () => {
+  app = await launchWithDocument();
+  const [{ id, sourceUri }] = app.pages;
+  app.phone.disk.intercept = ({ kind, target }) =>
+    kind === 'read' && target.endsWith(sourceUri) && app.store.dispatch(deletePage(app.id, id));
+
+  await extract();
+
+  expect([app.document().pages, job().status]).toEqual([[], 'done']);
+});
+
 test('a late reply never brings back a deleted document', async () => {
   app = await launchWithDocument();
 

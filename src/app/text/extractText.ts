@@ -77,9 +77,10 @@ function readPage({ documentId, signal }: JobRun, request: PageRequest, read: Re
       const reply = await read(page, languageOfOtherPages(document, page));
       await dispatch(saveReading(documentId, request, page, reply));
     } catch (error) {
-      if (!signal.aborted) {
-        await dispatch(saveError(documentId, [request], explain(error))).catch(ignoreFailure);
-      }
+      if (signal.aborted) throw error;
+      // A page that was deleted meanwhile took its photo with it, which is no failure.
+      if (!waitingPage(await dispatch(openDocument(documentId)), request)) return;
+      await dispatch(saveError(documentId, [request], explain(error))).catch(ignoreFailure);
       throw error;
     }
   };
