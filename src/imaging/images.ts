@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
+import type { ImageInfo, SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../device/drawing';
 import { ExplainedError } from '../lib/errors';
@@ -11,7 +11,9 @@ export type Draw = (canvas: SkCanvas) => void;
 /** Rows of pixels from the top left, each as four bytes: red, green, blue and alpha. */
 export type Pixels = Size & { data: Uint8Array };
 
-const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+// Skia copies opaque pixels as they are, without dividing each by its alpha.
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+const GREY = { colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
 
 const OUT_OF_MEMORY = 'There isn’t enough memory for this page. Close some other apps, then try again.';
 
@@ -55,10 +57,20 @@ export function pixelsOf(skia: SkiaApi, image: SkImage, maxPixels: number): Pixe
 }
 
 export function imageFromPixels(skia: SkiaApi, { width, height, data }: Pixels): SkImage {
+  return imageFromBytes(skia, { width, height, ...RGBA }, data);
+}
+
+/** For a drawing without colour. With one byte a pixel, its PNG is smaller and takes a quarter of the time. */
+export function drawGreyImage(skia: SkiaApi, size: Size, draw: Draw): SkImage {
+  const { width, height, data } = drawPixels(skia, size, draw);
+  // Narrowing each pixel to one byte keeps its red, and needs no loop in JavaScript.
+  const levels = new Uint8Array(new Uint32Array(data.buffer));
+  return imageFromBytes(skia, { width, height, ...GREY }, levels);
+}
+
+function imageFromBytes(skia: SkiaApi, info: ImageInfo, bytes: Uint8Array): SkImage {
   return withTemporaries((temporary) =>
-    allocated(
-      skia.Image.MakeImage({ width, height, ...RGBA }, temporary(skia.Data.fromBytes(data)), width * 4),
-    ),
+    allocated(skia.Image.MakeImage(info, temporary(skia.Data.fromBytes(bytes)), bytes.length / info.height)),
   );
 }
 

@@ -1,4 +1,14 @@
-import { drawnPhoto, isDark, isWhite, lookAt, rectNear, renderPhoto } from '../../test/helpers/pictures';
+import sharp from 'sharp';
+
+import {
+  drawnPhoto,
+  isBlue,
+  isDark,
+  isWhite,
+  lookAt,
+  rectNear,
+  renderPhoto,
+} from '../../test/helpers/pictures';
 import { TestPhone } from '../../test/helpers/testPhone';
 import { plainPhoto } from '../../test/helpers/testPhotos';
 import { watchSkiaObjects } from '../../test/helpers/watchSkiaObjects';
@@ -55,6 +65,27 @@ test('a long screenshot keeps its width', async () => {
   const page = await renderPhoto(await plainPhoto({ width: 200, height: 3000 }), {});
 
   expect(page.size).toEqual({ width: 200, height: 3000 });
+});
+
+test('Black & white is stored with one byte a pixel', async () => {
+  const { image } = await renderPhoto(await drawnPhoto(40, 40), { filter: 'blackAndWhite' });
+
+  expect(await sharp(image.bytes).metadata()).toMatchObject({ format: 'png', channels: 1 });
+});
+
+test('added text keeps its colour on a Black & white page', async () => {
+  const text: Overlay = {
+    ...WHOLE_RECT,
+    id: '1',
+    type: 'text',
+    text: 'Seen',
+    fontSize: 48,
+    color: '#0000ff',
+  };
+
+  const page = await renderPhoto(await drawnPhoto(100, 100), { filter: 'blackAndWhite', overlays: [text] });
+
+  expect(page.boundsOf(isBlue)).not.toBeNull();
 });
 
 test('a damaged source is named as the cause', async () => {

@@ -9,7 +9,7 @@ import type { PageEdits } from './edits';
 import { encodeJpeg, encodePng, type EncodedImage } from './encodePage';
 import { drawFiltered, needsLighting } from './filters/drawFiltered';
 import { measureLighting } from './filters/lighting';
-import { decodeImage, drawImage, resizeImage, sizeOfImage, type Draw } from './images';
+import { decodeImage, drawGreyImage, drawImage, resizeImage, sizeOfImage, type Draw } from './images';
 import { drawOverlays, loadOverlayAssets } from './overlays/drawOverlays';
 import { pageSize, shortSideOf, withShortSide } from './pageSize';
 import type { ImagingTools } from './tools';
@@ -42,7 +42,8 @@ export async function renderPage(tools: ImagingTools, page: PageToRender): Promi
       drawFiltered(skia, canvas, { photo, lighting, size }, edits);
       drawOverlays(skia, canvas, { ...assets, size }, edits.overlays);
     };
-    const image = isPlainPhoto(edits) ? photo : temporary(drawImage(skia, size, draw));
+    const drawPage = isBlackInkOnly(edits) ? drawGreyImage : drawImage;
+    const image = isPlainPhoto(edits) ? photo : temporary(drawPage(skia, size, draw));
     const thumbnail = temporary(resizeImage(skia, image, shrinkToPixels(size, THUMBNAIL_PIXELS)));
     const budget = Math.max(size.width * size.height * JPEG_BYTES_PER_PIXEL, MIN_JPEG_BUDGET);
     return {
@@ -55,6 +56,11 @@ export async function renderPage(tools: ImagingTools, page: PageToRender): Promi
 
 function isPlainPhoto({ filter, brightness, overlays }: PageEdits): boolean {
   return filter === 'original' && brightness === 0 && overlays.length === 0;
+}
+
+/** Added text and signatures keep their colours. */
+function isBlackInkOnly({ filter, overlays }: PageEdits): boolean {
+  return filter === 'blackAndWhite' && overlays.length === 0;
 }
 
 /** The decoded source is the largest image of all, so it goes before the others are made. */
