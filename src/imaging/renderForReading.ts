@@ -1,8 +1,8 @@
 import type { FileUri } from '../device/files';
 import { shrinkToPixels } from '../lib/geometry';
-import { cutOutPage } from './cutOutPage';
+import { cutOutPage, isWholeSource } from './cutOutPage';
 import { withTemporaries } from './disposal';
-import { NO_EDITS, showsSamePaper, type PageGeometry } from './edits';
+import type { PageGeometry } from './edits';
 import { decodeImage, sizeOfImage } from './images';
 import { MAX_PAGE_PIXELS, pageSize } from './pageSize';
 import { ImageFormat } from './skiaEnums';
@@ -16,7 +16,7 @@ export async function renderForReading(
   sourceUri: FileUri,
   geometry: PageGeometry,
 ): Promise<string> {
-  if (geometry.rotation === 0 && showsSamePaper(geometry, NO_EDITS)) return files.readBase64(sourceUri);
+  if (isWholeSource(geometry)) return files.readBase64(sourceUri);
 
   const bytes = await files.read(sourceUri);
   return withTemporaries((temporary) => {
