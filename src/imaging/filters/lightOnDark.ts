@@ -20,14 +20,14 @@ const MIN_LIGHT_MARKS = 50;
 export function isBlackboard(sheet: Area, views: Views): boolean {
   const { photo } = views;
   const rows = REACH * photo.width;
+  const end = photo.width * photo.height - rows;
+  const faintestChalk = CHALK * sheet.color[GREEN];
   let lightMarks = 0;
-  for (let pixel = rows; pixel < photo.width * photo.height - rows; pixel++) {
-    const ground = Math.max(
-      sheet.color[GREEN],
-      lightnessAt(photo, pixel - rows),
-      lightnessAt(photo, pixel + rows),
-    );
-    if (lightnessAt(photo, pixel) > CHALK * ground) lightMarks++;
+  for (let pixel = rows; pixel < end; pixel++) {
+    const lightness = lightnessAt(photo, pixel);
+    if (lightness <= faintestChalk) continue;
+    const ground = Math.max(lightnessAt(photo, pixel - rows), lightnessAt(photo, pixel + rows));
+    if (lightness > CHALK * ground) lightMarks++;
   }
   return outnumbersDarkMarks(lightMarks, sheet, views);
 }

@@ -13,7 +13,7 @@ import {
   sizeOfImage,
 } from '../images';
 import { shortSideOf, withShortSide } from '../pageSize';
-import { BlendMode, TileMode } from '../skiaEnums';
+import { BlendMode } from '../skiaEnums';
 import { barePaper } from './barePaper';
 import { groundShader } from './ground';
 
@@ -29,26 +29,28 @@ export type Lighting = {
   dispose(): void;
 };
 
-/** At this size a pixel is two thirds of a millimetre of an A4 sheet. The radii are in these pixels. */
-const SHORT_SIDE = 320;
-const STROKE_RADIUS = 2;
-const INK_RADIUS = 1;
-/** Few enough to walk through in JavaScript. */
-export const PAPER_PIXELS = 40_000;
+/** At this size a pixel is two thirds of a millimetre of an A4 sheet. The spans are in these pixels. */
+const WRITING_SHORT_SIDE = 320;
+const STROKE_SPAN = 5;
+const INK_SPAN = 4;
+/** Light changes slowly across a page, so it needs fewer pixels than the writing does. */
+export const LIGHT_SHORT_SIDE = 160;
+/** Few enough to walk through in JavaScript, however long the page is. */
+const PAPER_PIXELS = 40_000;
 
 export function measureLighting(skia: SkiaApi, photo: SkImage): Lighting {
   return withTemporaries((temporary) => {
-    const size = withShortSide(sizeOfImage(photo), Math.min(SHORT_SIDE, shortSideOf(sizeOfImage(photo))));
-    const small = temporary(resizeImage(skia, photo, size));
+    const small = temporary(resizeImage(skia, photo, shrunkSize(photo, WRITING_SHORT_SIDE)));
+    const size = shrunkSize(photo, LIGHT_SHORT_SIDE);
+    const shrunkStrokeSpan = Math.ceil((STROKE_SPAN * shortSideOf(size)) / shortSideOf(sizeOfImage(small)));
 
     // Growing what is light and shrinking it again wipes out the writing, and leaves a shadow's edge in place.
-    const grown = temporary(spread(skia, small, BlendMode.Lighten, STROKE_RADIUS));
-    const wiped = temporary(spread(skia, grown, BlendMode.Darken, STROKE_RADIUS));
-    const background = temporary(soften(skia, wiped));
-    const darkest = temporary(soften(skia, temporary(spread(skia, small, BlendMode.Darken, INK_RADIUS))));
+    const grown = temporary(spread(skia, small, BlendMode.Lighten, STROKE_SPAN, size));
+    const background = temporary(spread(skia, grown, BlendMode.Darken, shrunkStrokeSpan, size));
+    const darkest = temporary(spread(skia, small, BlendMode.Darken, INK_SPAN, size));
 
     const views = {
-      photo: pixelsOf(skia, small, PAPER_PIXELS),
+      photo: pixelsOf(skia, temporary(resizeImage(skia, small, size)), PAPER_PIXELS),
       background: pixelsOf(skia, background, PAPER_PIXELS),
     };
     const sheet = temporary(imageFromPixels(skia, barePaper(views)));
@@ -63,6 +65,11 @@ export function measureLighting(skia: SkiaApi, photo: SkImage): Lighting {
   });
 }
 
+function shrunkSize(image: SkImage, maxShortSide: number): Size {
+  const size = sizeOfImage(image);
+  return withShortSide(size, Math.min(maxShortSide, shortSideOf(size)));
+}
+
 function negativeOf(skia: SkiaApi, shader: SkShader, size: Size): SkImage {
   return drawImage(skia, size, (canvas) => {
     fillWithShader(skia, canvas, shader, size);
@@ -71,31 +78,23 @@ function negativeOf(skia: SkiaApi, shader: SkShader, size: Size): SkImage {
 }
 
 /**
- * Gives each pixel the lightest or darkest colour within `radius`, by blending shifted copies. Skia's own
- * dilate and erode filters are shader programs, which the CPU runs more slowly.
+ * Shrinks the image to `size`, giving each pixel the lightest or darkest colour in a square of `span` pixels. It
+ * blends shifted copies, since Skia's own dilate and erode are shader programs, which the CPU runs more slowly.
  */
-function spread(skia: SkiaApi, image: SkImage, blendMode: BlendMode, radius: number): SkImage {
+function spread(skia: SkiaApi, image: SkImage, blendMode: BlendMode, span: number, size: Size): SkImage {
   return withTemporaries((temporary) => {
     const paint = temporary(skia.Paint());
     paint.setBlendMode(blendMode);
-    const along = (input: SkImage, { x, y }: Point): SkImage =>
-      drawImage(skia, sizeOfImage(input), (canvas) => {
-        canvas.drawImage(input, 0, 0);
-        for (let shift = 1; shift <= radius; shift++) {
+    paint.setAntiAlias(false);
+    const reach = (span - 1) / 2;
+    const along = (input: SkImage, { x, y }: Point, output: Size): SkImage =>
+      drawImage(skia, output, (canvas) => {
+        canvas.scale(output.width / input.width(), output.height / input.height());
+        for (let shift = -reach; shift <= reach; shift++) {
           canvas.drawImage(input, shift * x, shift * y, paint);
-          canvas.drawImage(input, -shift * x, -shift * y, paint);
         }
       });
-    return along(temporary(along(image, { x: 1, y: 0 })), { x: 0, y: 1 });
-  });
-}
-
-/** A slight blur, which hides the square footprint of `spread`. */
-function soften(skia: SkiaApi, image: SkImage): SkImage {
-  return withTemporaries((temporary) => {
-    const paint = temporary(skia.Paint());
-    paint.setShader(temporary(imageShader(skia, image, sizeOfImage(image))));
-    paint.setImageFilter(temporary(skia.ImageFilter.MakeBlur(1, 1, TileMode.Decal)));
-    return drawImage(skia, sizeOfImage(image), (canvas) => canvas.drawPaint(paint));
+    const narrowed = temporary(along(image, { x: 1, y: 0 }, { width: size.width, height: image.height() }));
+    return along(narrowed, { x: 0, y: 1 }, size);
   });
 }

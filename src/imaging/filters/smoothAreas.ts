@@ -4,7 +4,7 @@ import type { Pixels } from '../images';
 export type Area = { pixels: number[]; color: number[]; reachesMargin: boolean };
 
 /** A change across two pixels of more than this share is the edge of something printed. */
-const EDGE_CONTRAST = 0.13;
+const EDGE_CONTRAST = 0.15;
 /** Levels of 255 that count as a sensor's noise, which would otherwise cut up a deep shadow. */
 const NOISE = 3;
 /** A share of the short side. Wider than the sliver of desk that straightening can leave. */
@@ -22,19 +22,20 @@ export function findSmoothAreas(image: Pixels): Area[] {
 /** The outermost pixels stay unmarked, so every marked pixel has four neighbours. */
 function markSmoothPixels({ width, height, data }: Pixels): Uint8Array {
   const isSmooth = new Uint8Array(width * height);
+  const row = width * 4;
   for (let y = 1; y < height - 1; y++) {
     for (let pixel = y * width + 1; pixel < (y + 1) * width - 1; pixel++) {
-      if (areAlike(data, pixel - 1, pixel + 1) && areAlike(data, pixel - width, pixel + width))
-        isSmooth[pixel] = 1;
+      const red = pixel * 4;
+      if (areAlike(data, red - 4, red + 4) && areAlike(data, red - row, red + row)) isSmooth[pixel] = 1;
     }
   }
   return isSmooth;
 }
 
-function areAlike(data: Uint8Array, first: number, second: number): boolean {
+function areAlike(data: Uint8Array, firstRed: number, secondRed: number): boolean {
   for (let channel = 0; channel < 3; channel++) {
-    const one = data[first * 4 + channel];
-    const other = data[second * 4 + channel];
+    const one = data[firstRed + channel];
+    const other = data[secondRed + channel];
     const allowed = NOISE + (EDGE_CONTRAST * (one + other)) / 2;
     if (one - other > allowed || other - one > allowed) return false;
   }
@@ -45,16 +46,16 @@ function areAlike(data: Uint8Array, first: number, second: number): boolean {
 function takeConnected(isFree: Uint8Array, width: number, start: number): number[] {
   const taken: number[] = [];
   const take = (pixel: number): void => {
-    if (!isFree[pixel]) return;
     isFree[pixel] = 0;
     taken.push(pixel);
   };
   take(start);
   for (let next = 0; next < taken.length; next++) {
-    take(taken[next] - 1);
-    take(taken[next] + 1);
-    take(taken[next] - width);
-    take(taken[next] + width);
+    const pixel = taken[next];
+    if (isFree[pixel - 1]) take(pixel - 1);
+    if (isFree[pixel + 1]) take(pixel + 1);
+    if (isFree[pixel - width]) take(pixel - width);
+    if (isFree[pixel + width]) take(pixel + width);
   }
   return taken;
 }
@@ -66,8 +67,12 @@ function describe({ width, height, data }: Pixels, pixels: number[]): Area {
     const y = (pixel - x) / width;
     return Math.min(x, y, width - 1 - x, height - 1 - y) <= margin;
   });
-  const color = [0, 1, 2].map(
-    (channel) => pixels.reduce((sum, pixel) => sum + data[pixel * 4 + channel], 0) / pixels.length,
-  );
+  const color = [0, 1, 2].map((channel) => meanLevel(data, pixels, channel));
   return { pixels, color, reachesMargin };
+}
+
+function meanLevel(data: Uint8Array, pixels: number[], channel: number): number {
+  let sum = 0;
+  for (let index = 0; index < pixels.length; index++) sum += data[pixels[index] * 4 + channel];
+  return sum / pixels.length;
 }
