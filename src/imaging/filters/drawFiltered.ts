@@ -17,7 +17,7 @@ const TONE_PER_STEP = 0.005;
 /** In Black & white, brightness thins or thickens the ink. Much more than this would blacken the paper. */
 const THRESHOLD_PER_STEP = 0.0013;
 /** In High contrast, the shares of the paper's light that become black and white. */
-const BLACK_POINT = 0.1;
+const BLACK_POINT = 0.15;
 const WHITE_POINT = 0.94;
 const HARD_EDGE = 0.0001;
 /** Drawn smaller than it is, a thin stroke covers part of a pixel, and has to show as grey. */
@@ -34,6 +34,8 @@ export function needsLighting(filter: Filter): boolean {
 export function drawFiltered(skia: SkiaApi, canvas: SkCanvas, page: PageToFilter, look: PageLook): void {
   withTemporaries((temporary) => {
     const paint = temporary(skia.Paint());
+    // Skia cannot tell that the result is opaque, and would blend it with what lies beneath.
+    paint.setBlendMode(BlendMode.Src);
     paint.setShader(temporary(evenlyLit(skia, page, look.filter)));
     const steps = toneSteps(skia, page, look).map(temporary);
     if (steps.length > 0) {
@@ -61,11 +63,8 @@ function evenlyLit(skia: SkiaApi, { photo, lighting, size }: PageToFilter, filte
   );
 }
 
-function toneSteps(
-  { ColorFilter }: SkiaApi,
-  page: PageToFilter,
-  { filter, brightness }: PageLook,
-): SkColorFilter[] {
+function toneSteps(skia: SkiaApi, page: PageToFilter, { filter, brightness }: PageLook): SkColorFilter[] {
+  const { ColorFilter } = skia;
   const lift = brightness * TONE_PER_STEP;
   const brighten = (): SkColorFilter[] => (lift === 0 ? [] : [ColorFilter.MakeMatrix(inColor(1, lift))]);
   switch (filter) {
@@ -75,10 +74,10 @@ function toneSteps(
       return [ColorFilter.MakeMatrix(inGrey(1, lift))];
     case 'highContrast': {
       const gain = 1 / (WHITE_POINT - BLACK_POINT);
-      // The gamma curve deepens pencil and ink, and leaves white and highlighter light.
+      // Soft light with black squares each level, which deepens pencil and ink and leaves highlighter light.
       return [
         ColorFilter.MakeMatrix(inColor(gain, -gain * BLACK_POINT)),
-        ColorFilter.MakeSRGBToLinearGamma(),
+        ColorFilter.MakeBlend(skia.Color('black'), BlendMode.SoftLight),
         ...brighten(),
       ];
     }
