@@ -10,8 +10,8 @@ import type { ImagingTools } from '../tools';
 import { drawText } from './textBox';
 import { loadTypesetter, type Typesetter } from './typesetter';
 
-/** `signatures` holds each signature's PNG by its id. */
-type OverlayAssets = { typesetter: Typesetter; signatures: Map<string, Uint8Array> };
+/** `typesetter` is null for a page without added text. `signatures` holds each signature's PNG by its id. */
+type OverlayAssets = { typesetter: Typesetter | null; signatures: Map<string, Uint8Array> };
 
 export async function loadOverlayAssets(
   tools: ImagingTools,
@@ -23,7 +23,8 @@ export async function loadOverlayAssets(
     const isPlaced = overlays.some((overlay) => overlay.type === 'signature' && overlay.signatureId === id);
     if (isPlaced) signatures.set(id, await tools.files.read(uri));
   }
-  return { typesetter: await loadTypesetter(tools), signatures };
+  const hasText = overlays.some((overlay) => overlay.type === 'text');
+  return { typesetter: hasText ? await loadTypesetter(tools) : null, signatures };
 }
 
 /** Draws onto a finished page of `size`. A signature that no longer exists is left out. */
@@ -37,7 +38,7 @@ export function drawOverlays(
     canvas.save();
     canvas.translate(overlay.x * size.width, overlay.y * size.height);
     if (overlay.type === 'text') {
-      drawText(canvas, typesetter, overlay, size);
+      if (typesetter) drawText(canvas, typesetter, overlay, size);
     } else {
       const png = signatures.get(overlay.signatureId);
       if (png) drawPng(skia, canvas, png, { width: overlay.w * size.width, height: overlay.h * size.height });
