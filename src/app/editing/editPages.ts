@@ -3,7 +3,7 @@ import type { AppThunk } from '../core/store';
 import { changeDocument } from '../documents/changeDocument';
 import { renderImagePage } from '../documents/imagePages';
 import { openDocument } from '../documents/openDocument';
-import type { Document, ImagePage } from '../documents/records';
+import type { Document, ImagePage, Page } from '../documents/records';
 import { selectSignatures } from '../signatures/signaturesSlice';
 
 /** The edits that a page should have, given the page as it is saved. */
@@ -17,7 +17,7 @@ export type BatchOptions = {
 /** Renders a page with its new edits and saves it. When it rejects, the old page stands. */
 export function editPage(documentId: string, pageId: string, change: PageChange): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const page = (await dispatch(openDocument(documentId))).pages.find(({ id }) => id === pageId);
+    const page = await dispatch(savedPage(documentId, pageId));
     if (page?.kind !== 'image') return;
     const edits = change(page);
     if (areSameEdits(edits, page.edits)) return;
@@ -27,7 +27,14 @@ export function editPage(documentId: string, pageId: string, change: PageChange)
     const signatureUris = Object.fromEntries(
       selectSignatures(getState()).map(({ id, imageUri }) => [id, services.files.libraryUri(imageUri)]),
     );
-    const edited = await renderImagePage(services, page, edits, signatureUris);
+    let edited: ImagePage;
+    try {
+      edited = await renderImagePage(services, page, edits, signatureUris);
+    } catch (error) {
+      // A page that was deleted meanwhile took its photo with it, which is no failure.
+      if (!(await dispatch(savedPage(documentId, pageId)))) return;
+      throw error;
+    }
     const isSaved = await dispatch(replacePage(documentId, page, edited));
     if (!isSaved) await dispatch(editPage(documentId, pageId, change));
   };
@@ -54,6 +61,10 @@ export function editPages(
       allowSleep();
     }
   };
+}
+
+function savedPage(documentId: string, pageId: string): AppThunk<Promise<Page | undefined>> {
+  return async (dispatch) => (await dispatch(openDocument(documentId))).pages.find(({ id }) => id === pageId);
 }
 
 /** False when the page was changed or deleted while it was being rendered. */

@@ -60,13 +60,15 @@ test('two changes to a page at once are both kept', async () => {
   expect((await savedPages(store, id))[0].edits).toMatchObject({ rotation: 90, ...GREY });
 });
 
-test('a page that is deleted while it is rendered does not come back', async () => {
+test.each([
+  ['its photo is read', 'read', '.source.'],
+  ['its new image is written', 'write', '.page.'],
+])('a page that is deleted just before %s does not come back', async (_moment, operation, role) => {
   const { phone, store, id, first } = await launchWithPages(2);
+  phone.disk.intercept = ({ kind, target }) =>
+    kind === operation && target.includes(role) && store.dispatch(deletePage(id, first.id));
 
-  await Promise.all([
-    store.dispatch(savePageEdits(id, first.id, { ...NO_EDITS, ...GREY })),
-    store.dispatch(deletePage(id, first.id)),
-  ]);
+  await store.dispatch(savePageEdits(id, first.id, { ...NO_EDITS, ...GREY }));
 
   expect(await savedPages(store, id)).toHaveLength(1);
   expect(phone.disk.listFiles()).toEqual(namedFiles(await openAll(store)));
