@@ -3,12 +3,22 @@ import { NO_EDITS, type PageEdits } from '../../imaging/edits';
 import { findPage } from '../../imaging/findPage/findPage';
 import { renderPage } from '../../imaging/renderPage';
 import { storePhoto } from '../../imaging/storePhoto';
+import { findUprightTurn } from '../../imaging/upright/findUprightTurn';
 import { ExplainedError, STORAGE_FULL_MESSAGE } from '../../lib/errors';
+import type { Rotation } from '../../lib/geometry';
 import type { Services } from '../core/services';
 import { newFileUri, removeFiles } from './documentFiles';
 import type { ImagePage } from './records';
 
 type PageSource = Pick<ImagePage, 'id' | 'sourceUri' | 'sourceSize'>;
+type RenderedPage = Awaited<ReturnType<typeof renderPage>>;
+
+type NewPageOptions = {
+  /** Whether to straighten the page and set it upright. */
+  shouldFindPage?: boolean;
+  /** A turn that the user has chosen. With one, none is looked for. */
+  rotation?: Rotation | null;
+};
 
 /**
  * Makes a page of a photo, with its files in `folder`. The photo is left where it is, and a rejection leaves
@@ -18,7 +28,7 @@ export async function createImagePage(
   services: Services,
   photoUri: FileUri,
   folder: string,
-  { shouldFindPage = true } = {},
+  { shouldFindPage = true, rotation = null }: NewPageOptions = {},
 ): Promise<ImagePage> {
   const { files, system } = services;
   const sourceUri = newFileUri(system, folder, 'source', 'jpg');
@@ -28,11 +38,10 @@ export async function createImagePage(
     // On Android, expo-image-manipulator writes what fits on the disk and reports success.
     if (!isWholeJpeg(await files.read(sourceFile))) throw new ExplainedError(STORAGE_FULL_MESSAGE);
     const corners = shouldFindPage ? await findPage(services, sourceFile) : null;
-    return await renderImagePage(
-      services,
-      { id: system.newId(), sourceUri, sourceSize },
-      { ...NO_EDITS, corners },
-    );
+    const source = { id: system.newId(), sourceUri, sourceSize };
+    const edits = { ...NO_EDITS, corners, rotation: rotation ?? 0 };
+    if (shouldFindPage && rotation === null) return await renderUpright(services, source, edits);
+    return await renderImagePage(services, source, edits);
   } catch (error) {
     await removeFiles(files, [sourceUri]);
     throw error;
@@ -47,17 +56,30 @@ export function isWholeJpeg(bytes: Uint8Array): boolean {
 /** The page with these edits, its image and thumbnail written under new names beside its source. */
 export async function renderImagePage(
   services: Services,
-  { id, sourceUri, sourceSize }: PageSource,
+  source: PageSource,
   edits: PageEdits,
   signatureUris: Record<string, FileUri> = {},
 ): Promise<ImagePage> {
-  const { files, system } = services;
-  const rendered = await renderPage(services, {
-    sourceUri: files.libraryUri(sourceUri),
-    edits,
-    signatureUris,
-  });
+  const sourceUri = services.files.libraryUri(source.sourceUri);
+  const rendered = await renderPage(services, { sourceUri, edits, signatureUris });
+  return writeImages(services, source, edits, rendered);
+}
 
+/** The turn is judged on the finished image, so only a page that needs one has its source decoded again. */
+async function renderUpright(services: Services, source: PageSource, edits: PageEdits): Promise<ImagePage> {
+  const sourceUri = services.files.libraryUri(source.sourceUri);
+  const asItLies = await renderPage(services, { sourceUri, edits, signatureUris: {} });
+  const rotation = findUprightTurn(services.skia, asItLies.image.bytes);
+  if (rotation === 0) return writeImages(services, source, edits, asItLies);
+  return renderImagePage(services, source, { ...edits, rotation });
+}
+
+async function writeImages(
+  { files, system }: Services,
+  { id, sourceUri, sourceSize }: PageSource,
+  edits: PageEdits,
+  rendered: RenderedPage,
+): Promise<ImagePage> {
   const folder = sourceUri.slice(0, sourceUri.lastIndexOf('/'));
   const renderedUri = newFileUri(system, folder, 'page', rendered.image.extension);
   const thumbnailUri = newFileUri(system, folder, 'thumbnail', rendered.thumbnail.extension);

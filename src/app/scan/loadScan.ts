@@ -22,7 +22,7 @@ async function scanFromFiles({ files, system }: Services): Promise<Scan | null> 
   const shots = photoUris.map((photoUri): Shot => ({
     id: system.newId(),
     photoUri,
-    rotation: 0,
+    rotation: null,
     page: null,
   }));
   return shots.length > 0 ? { documentId: system.newId(), shots } : null;

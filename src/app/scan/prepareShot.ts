@@ -1,3 +1,4 @@
+import type { Services } from '../core/services';
 import type { AppThunk } from '../core/store';
 import { filesOfPage } from '../documents/documentFiles';
 import { createImagePage, renderImagePage } from '../documents/imagePages';
@@ -12,23 +13,29 @@ export function prepareShot(shotId: string): AppThunk<Promise<void>> {
       // Looked up before each step, because the user can turn or remove the shot meanwhile.
       const findShot = (): Shot | undefined => selectShots(getState()).find(({ id }) => id === shotId);
 
-      const taken = findShot();
-      if (taken && !taken.page) {
-        const page = await createImagePage(context, context.files.libraryUri(taken.photoUri), SCAN_FOLDER);
-        await dispatch(storePage({ ...page, id: shotId }));
-      }
-
-      const found = findShot();
-      if (found?.page && found.page.edits.rotation !== found.rotation) {
-        const edits = { ...found.page.edits, rotation: found.rotation };
-        await dispatch(storePage(await renderImagePage(context, found.page, edits)));
+      let shot = findShot();
+      while (shot && (!shot.page || !isTurnedAsAsked(shot.page, shot))) {
+        await dispatch(storePage(await drawPage(context, shot)));
+        shot = findShot();
       }
     });
 }
 
+function isTurnedAsAsked(page: ImagePage, { rotation }: Shot): boolean {
+  return rotation === null || rotation === page.edits.rotation;
+}
+
+async function drawPage(services: Services, { id, photoUri, rotation, page }: Shot): Promise<ImagePage> {
+  if (page && rotation !== null) return renderImagePage(services, page, { ...page.edits, rotation });
+
+  const photo = services.files.libraryUri(photoUri);
+  return { ...(await createImagePage(services, photo, SCAN_FOLDER, { rotation })), id };
+}
+
+/** Drops a page that the user turned while it was being drawn, so that the tray never shows it another way. */
 function storePage(page: ImagePage): AppThunk<Promise<void>> {
   return changeScan(({ shots }) => {
     const shot = shots.find(({ id }) => id === page.id);
-    if (shot) shot.page = page;
+    if (shot && isTurnedAsAsked(page, shot)) shot.page = page;
   }, filesOfPage(page));
 }

@@ -1,4 +1,6 @@
+import { photoNeeding } from '../../../test/helpers/fullPages';
 import {
+  finishShots,
   importFromFiles,
   namedFiles,
   openAll,
@@ -20,6 +22,13 @@ async function startScan(...widths: number[]) {
   phone.camera.scenes = await photosOfWidths(...widths);
   await takeShots(phone, store, widths.length);
   return { phone, store, shots: selectShots(store.getState()) };
+}
+
+async function shootUpsideDown() {
+  const { phone, store } = await startScan();
+  phone.camera.scenes = [await photoNeeding(180)];
+  await takeShots(phone, store, 1);
+  return { store, shot: () => selectShots(store.getState())[0] };
 }
 
 async function finish(store, documentId = null) {
@@ -95,6 +104,27 @@ test('a turn made while the page is being found is kept', async () => {
   expect((await openAll(store))[0].pages).toMatchObject([{ height: 50, edits: { rotation: 90 } }]);
 });
 
+test('Rotate goes on from the turn that set the page upright', async () => {
+  const { store, shot } = await shootUpsideDown();
+  await finishShots(store);
+
+  await store.dispatch(rotateShot(shot().id));
+  await finishShots(store);
+
+  expect(shot().page?.edits.rotation).toBe(270);
+});
+
+test('a shot that the user has turned is never shown with the turn that was found', async () => {
+  const { store, shot } = await shootUpsideDown();
+  const shown = new Set();
+  store.subscribe(() => shown.add(shot().page?.edits.rotation));
+
+  await store.dispatch(rotateShot(shot().id));
+  await finishShots(store);
+
+  expect([...shown]).toEqual([undefined, 90]);
+});
+
 test('a removed shot is not in the document', async () => {
   const { store, shots } = await startScan(50, 30, 40);
 
@@ -107,7 +137,7 @@ test('a discarded scan leaves no file, even of a shot that was still being prepa
   const { phone, store } = await startScan(50, 30);
 
   await store.dispatch(discardScan());
-  await store.dispatch((_dispatch, _getState, { shotQueue }) => shotQueue(() => {}));
+  await finishShots(store);
 
   expect(phone.disk.listFiles()).toEqual([]);
 });

@@ -10,8 +10,8 @@ const shotSchema = z.object({
   id: z.string(),
   /** The photo as it was taken. Its file goes once the page is ready. */
   photoUri: z.string(),
-  /** The turn that the user has asked for. The page follows a moment later. */
-  rotation: rotationSchema,
+  /** The turn that the user has asked for, which the page follows a moment later. Null leaves it to the app. */
+  rotation: rotationSchema.nullable(),
   /** Null until the page has been found and drawn. */
   page: imagePageSchema.nullable(),
 });

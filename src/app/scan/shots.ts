@@ -34,7 +34,7 @@ export function addShot(documentId: string | null, cachedPhotoUri: FileUri): App
         );
       }
       scan.documentId = documentId ?? scan.documentId;
-      scan.shots.push({ id, photoUri, rotation: 0, page: null });
+      scan.shots.push({ id, photoUri, rotation: null, page: null });
     }
 
     await files.move(cachedPhotoUri, files.libraryUri(photoUri));
@@ -43,13 +43,15 @@ export function addShot(documentId: string | null, cachedPhotoUri: FileUri): App
   };
 }
 
-/** A quarter turn clockwise. */
+/** A quarter turn clockwise from what the tray shows. */
 export function rotateShot(shotId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    // Read before the change waits its turn, since the page may arrive meanwhile with a turn of its own.
+    const shown = selectShots(getState()).find(({ id }) => id === shotId)?.page?.edits.rotation ?? 0;
     await dispatch(
       changeScan(({ shots }) => {
         const shot = shots.find(({ id }) => id === shotId);
-        if (shot) shot.rotation = toRotation(shot.rotation + 90);
+        if (shot) shot.rotation = toRotation((shot.rotation ?? shown) + 90);
       }),
     );
     dispatch(prepareInBackground(shotId));
