@@ -39,8 +39,9 @@ export function findEdges(scene: Scene): Edge[] {
 
 /** Its straight pieces, and for a long and gentle curve also the whole, which may be the side of a curled page. */
 function edgesOfChain(scene: Scene, chain: Point[]): Edge[] {
-  const pieces = straightPieces(chain).map((piece) => straightEdge(scene, piece));
-  if (pieces.length === 1 || !isGentle(deepestBend(chain))) return pieces;
+  const bend = findBend(chain);
+  const pieces = straightPieces(chain, bend).map((piece) => straightEdge(scene, piece));
+  if (!bend || !isGentle(bend)) return pieces;
   const spots = pieces.flatMap((piece) => piece.spots);
   const support = sumOf(pieces, (piece) => piece.support);
   return [...pieces, { line: fitLine(chain), spots, support, isCurled: true }];
@@ -54,18 +55,20 @@ function straightEdge(scene: Scene, points: Point[]): Edge {
 }
 
 /** Douglas and Peucker's algorithm. */
-function straightPieces(chain: Point[]): Point[][] {
-  if (chain.length < 2 * MIN_CHAIN_POINTS) return [chain];
-  const { index, depth } = deepestBend(chain);
-  if (depth < MAX_STRAIGHT_BEND) return [chain];
-  return [...straightPieces(chain.slice(0, index + 1)), ...straightPieces(chain.slice(index))];
+function straightPieces(chain: Point[], bend: Bend | null): Point[][] {
+  if (!bend) return [chain];
+  const halves = [chain.slice(0, bend.index + 1), chain.slice(bend.index)];
+  return halves.flatMap((half) => straightPieces(half, findBend(half)));
 }
 
-function deepestBend(chain: Point[]): Bend {
+/** The point that is furthest from the chord. Null for a chain that is straight, or too short to split. */
+function findBend(chain: Point[]): Bend | null {
+  if (chain.length < 2 * MIN_CHAIN_POINTS) return null;
   const end = chain[chain.length - 1];
   const chord = lineThrough(chain[0], end);
   const depths = chain.map((point) => Math.abs(depthInside(chord, point)));
   const depth = Math.max(...depths);
+  if (depth < MAX_STRAIGHT_BEND) return null;
   return { index: depths.indexOf(depth), depth, span: distanceAlong(chord, end) };
 }
 

@@ -17,6 +17,10 @@ export type Planes = Size & {
 /** Added to each level, or the noise in a black area would count as strong edges. */
 const BLACK_LEVEL = 16;
 
+/** The darkest of some levels is the lightest of their negatives. */
+const LIGHTEST = 1;
+const DARKEST = -1;
+
 export const LOG_OF_LEVEL = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + BLACK_LEVEL));
 
 export function toPlanes({ width, height, data }: Pixels): Planes {
@@ -52,23 +56,28 @@ export function isInFrame({ width, height }: Size, { x, y }: Point, margin: numb
 
 /** A morphological closing: it fills in dark marks under five pixels wide, and leaves edges where they are. */
 function wipeOffMarks(brightness: Float32Array, { width, height }: Size): Float32Array {
-  const lightest = filterRows(filterRows(brightness, width, Math.max), height, Math.max);
-  return filterRows(filterRows(lightest, width, Math.min), height, Math.min);
+  const lightest = filterRows(filterRows(brightness, width, LIGHTEST), height, LIGHTEST);
+  return filterRows(filterRows(lightest, width, DARKEST), height, DARKEST);
 }
 
 /** Picks from each five neighbours in a row. Rows come out as columns, so a second call filters the other way. */
-function filterRows(plane: Float32Array, width: number, pick: typeof Math.max): Float32Array {
+function filterRows(plane: Float32Array, width: number, sign: number): Float32Array {
   const height = plane.length / width;
   const filtered = new Float32Array(plane.length);
   for (let y = 0; y < height; y++) {
     const start = y * width;
-    let farLeft = plane[start];
+    let farLeft = sign * plane[start];
     let left = farLeft;
     let middle = farLeft;
-    let right = plane[start + 1];
+    let right = sign * plane[start + 1];
     for (let x = 0; x < width; x++) {
-      const farRight = x + 2 < width ? plane[start + x + 2] : right;
-      filtered[x * height + y] = pick(farLeft, left, middle, right, farRight);
+      const farRight = x + 2 < width ? sign * plane[start + x + 2] : right;
+      // On Hermes, four comparisons take less time than one call of Math.max.
+      let most = farLeft > left ? farLeft : left;
+      if (middle > most) most = middle;
+      if (right > most) most = right;
+      if (farRight > most) most = farRight;
+      filtered[x * height + y] = sign * most;
       farLeft = left;
       left = middle;
       middle = right;
