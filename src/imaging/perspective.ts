@@ -73,7 +73,7 @@ function estimateZoom(flatProduct: number, depthProduct: number, area: number): 
   return Math.sqrt(clamp(squared, MIN_ZOOM ** 2, MAX_ZOOM ** 2));
 }
 
-function distance(from: Point, to: Point): number {
+export function distance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 

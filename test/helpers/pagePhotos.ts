@@ -30,13 +30,20 @@ const LETTERS = [
 ];
 
 /** Rows of letters made of strokes, which need no font. */
-export function writing({ left = 25, top = 35, right = 185, bottom = 265 } = {}) {
+export function writing({ left = 25, top = 35, right = 185, bottom = 265, ink = '#222' } = {}) {
   let path = '';
   for (let y = top; y <= bottom; y += 8) {
     for (let x = left; x < right; x += 3)
       path += `M${x} ${y}${LETTERS[Math.abs(x + y * y) % LETTERS.length]}`;
   }
-  return `<path d="${path}" fill="none" stroke="#222" stroke-width="0.45"/>`;
+  return `<path d="${path}" fill="none" stroke="${ink}" stroke-width="0.45"/>`;
+}
+
+/** One row of letters of the given height, right across the page. */
+export function title(baseline: number, height: number, ink = '#fff') {
+  const scale = height / 3;
+  const row = writing({ left: 0, right: 155 / scale, top: 0, bottom: 0, ink });
+  return `<g transform="translate(25 ${baseline}) scale(${scale})">${row}</g>`;
 }
 
 export function placed(shapes: string, { x, y, degrees, scale } = ON_DESK) {

@@ -28,24 +28,21 @@ export type Border = Side & {
   writingOutside: number;
 };
 
-const MAX_BORDERS = 26;
 /** A line with more of the writing beyond it runs through the page, or between two pages. */
 const MAX_SHARE_OUTSIDE = 0.4;
 const MUCH_WRITING = 100;
 const BLIND_MARGIN = 2;
 
-/** The likeliest lines for the page's sides, and the four sides of the frame. */
+/** The lines that may be the page's sides, with the likeliest first. */
 export function findBorders(scene: Scene, edges: JoinedEdge[]): Border[] {
-  const likeliest = edges
+  return edges
     .flatMap((edge) => [edge, { ...edge, line: reversed(edge.line) }])
     .filter(({ line }) => !facesAwayFromWriting(scene, line))
     .map(({ line, spots }) => toBorder(scene, line, spots))
     .filter(({ writingOutside }) => shareOfWriting(scene, writingOutside) < MAX_SHARE_OUTSIDE)
     .map((border) => ({ border, rating: rateBorder(scene, border) }))
     .sort((a, b) => b.rating - a.rating)
-    .slice(0, MAX_BORDERS)
     .map(({ border }) => border);
-  return [...likeliest, ...frameBorders(scene)];
 }
 
 /** Saves measuring half of the lines on a page that is full of writing. */
@@ -63,7 +60,7 @@ function rateBorder(scene: Scene, border: Border): number {
   return (tallyBetween(border.support, 0, Infinity) + 2 * beside) * keptShare ** 2;
 }
 
-function frameBorders(scene: Scene): Border[] {
+export function frameBorders(scene: Scene): Border[] {
   return scaleQuad(WHOLE_QUAD, scene).map((corner, index, corners) => ({
     ...toBorder(scene, lineThrough(corner, corners[(index + 1) % 4]), []),
     kind: 'frame',

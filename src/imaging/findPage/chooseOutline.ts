@@ -1,10 +1,11 @@
-import type { Border } from './borders';
+import { frameBorders, type Border } from './borders';
 import { depthInside, type Side } from './lines';
 import { listOutlines } from './listOutlines';
 import type { Scene } from './scene';
 import { scoreOutline } from './scoreOutline';
 import { areaOf, type Stretch } from './stretches';
 
+const MAX_BORDERS = 26;
 /** A lead of fewer points than this settles nothing. */
 const CLOSE_CALL = 3;
 const SURE_SHARE = 0.75;
@@ -13,7 +14,8 @@ const SAFE_MARGIN = 6;
 
 /** The four borders, clockwise, that most look like a page. Null where none beats keeping the whole photo. */
 export function chooseOutline(scene: Scene, borders: Border[]): Side[] | null {
-  const candidates = listOutlines(scene, borders).map((outline) => ({
+  const likeliest = [...borders.slice(0, MAX_BORDERS), ...frameBorders(scene)];
+  const candidates = listOutlines(scene, likeliest).map((outline) => ({
     outline,
     score: scoreOutline(scene, outline),
   }));

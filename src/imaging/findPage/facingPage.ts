@@ -12,7 +12,7 @@ const MARGIN_ROWS = 2;
 const SAMPLES_IN_ROW = evenShares(4);
 /** In columns. */
 const VALLEY_RADIUS = 4;
-const MIN_VALLEY_SHARE = 0.55;
+const MIN_VALLEY_SHARE = 0.5;
 const MIN_VALLEY_IN_MARGINS = 1;
 /** Below 1, because handwriting changes nearly as fast along its rows as across them. */
 const MIN_ROW_CONTRAST = 0.85;
@@ -28,7 +28,7 @@ export function trimFacingPage(scene: Scene, sides: Side[]): Side[] {
 }
 
 /** Rows of writing run towards a binding, but along a letter's fold or a printed band. */
-function writingRunsTowards(scene: Scene, { dx, dy }: Line): boolean {
+export function writingRunsTowards(scene: Scene, { dx, dy }: Line): boolean {
   const changeOver = (along: number, depth: number): number =>
     sumOf(scene.writing, ({ x, y }) =>
       Math.abs(brightnessAt(scene, pointAt({ x, y, dx, dy }, along, depth)) - brightnessAt(scene, { x, y })),

@@ -6,6 +6,7 @@ import {
   PHOTO,
   placed,
   sheet,
+  title,
   writing,
 } from '../../../test/helpers/pagePhotos';
 import { TestPhone } from '../../../test/helpers/testPhone';
@@ -15,6 +16,7 @@ import { findPage } from './findPage';
 import { cosineBetween, depthInside, lineThrough } from './lines';
 
 const LETTER = sheet() + writing();
+const UNDER_PICTURE = sheet() + box(0, 0, 210, 90, '#249') + writing({ top: 110 });
 const CLOSE_UP = { ...ON_DESK, degrees: 3, scale: 5 };
 const RUNNING_OFF = { ...ON_DESK, y: 900 };
 
@@ -87,7 +89,67 @@ describe('the page is found', () => {
   });
 });
 
+describe('the page’s rim is preferred to the edge of', () => {
+  test('a picture that fills the top of the page', async () => {
+    expect(await findIn(placed(UNDER_PICTURE))).toEqual(cornersOfSheet());
+  });
+
+  test('a dark band down one side, on a pale desk', async () => {
+    const page = sheet() + box(0, 0, 40, 297, '#712') + writing({ left: 55 });
+
+    expect(await findIn(placed(page), '#c8c8c4')).toEqual(cornersOfSheet());
+  });
+
+  test('a certificate’s printed frame', async () => {
+    const frame = box(8, 8, 194, 281, '#249') + box(16, 16, 178, 265, '#e8e8ec');
+
+    expect(await findIn(placed(sheet() + frame + writing()), '#ccc')).toEqual(cornersOfSheet());
+  });
+
+  test('a white panel on a dark page with light writing', async () => {
+    const panel = box(20, 130, 170, 145, '#eee') + writing({ top: 145 });
+    const page = sheet('#234') + writing({ bottom: 115, ink: '#fff' }) + panel;
+
+    expect(await findIn(placed(page))).toEqual(cornersOfSheet());
+  });
+
+  test('a poster’s panel under a few very large letters', async () => {
+    const page = sheet('#712') + title(70, 45) + box(15, 90, 180, 190, '#eee') + writing({ top: 105 });
+
+    expect(await findIn(placed(page), '#999')).toEqual(cornersOfSheet());
+  });
+});
+
+describe('the desk is not taken for print', () => {
+  test('where a pen lies in line with one side of the page', async () => {
+    expect(await findIn(placed(LETTER + box(0, -80, 8, 80, '#123')))).toEqual(cornersOfSheet());
+  });
+
+  test('where it has stripes that run towards the page', async () => {
+    const stripes = Array.from({ length: 45 }, (_, index) => box(20 * index, 0, 4, PHOTO.height, '#321'));
+
+    expect(await findIn(stripes.join('') + placed(LETTER))).toEqual(cornersOfSheet());
+  });
+});
+
 describe('no writing is cut off', () => {
+  test('on a band that has the colour of the desk', async () => {
+    const page = sheet() + box(0, 0, 210, 40, '#222') + title(25, 8) + writing({ top: 60 });
+    const corners = await findIn(placed(page), '#222');
+
+    expect(keeps(corners, inPhoto({ x: 25, y: 15 }))).toBe(true);
+    expect(keeps(corners, inPhoto({ x: 25, y: -15 }))).toBe(false);
+  });
+
+  test.each([
+    ['at the top', { ...ON_DESK, y: 300 }],
+    ['at one side', { ...ON_DESK, x: 680 }],
+  ])('on a picture that runs out of the photo %s', async (_, place) => {
+    const corners = await findIn(placed(UNDER_PICTURE, place));
+
+    expect(keeps(corners, inPhoto({ x: 50, y: 60 }, place))).toBe(true);
+  });
+
   test('where a side of the page bulges', async () => {
     const bulge = '<path d="M209 0Q234 148 209 297Z" fill="#e8e8ec"/>';
     const corners = await findIn(placed(LETTER + bulge));
@@ -149,6 +211,14 @@ describe('the whole image is kept', () => {
     const frame = '<rect x="22" y="86" width="166" height="120" fill="none" stroke="#000"/>';
 
     expect(await findIn(placed(writing() + frame, { ...CLOSE_UP, scale: 4 }), '#fff')).toBeNull();
+  });
+
+  test('for a crooked scan of a page with a broad printed frame', async () => {
+    const frame = box(8, 8, 194, 281, '#249') + box(16, 16, 178, 265, '#fff');
+
+    expect(
+      await findIn(placed(frame + writing(), { ...ON_DESK, degrees: 1.5, scale: 4 }), '#fff'),
+    ).toBeNull();
   });
 
   test('for a screenshot that shows a page', async () => {

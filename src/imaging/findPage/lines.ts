@@ -1,10 +1,14 @@
 import type { Point, Quad } from '../../lib/geometry';
+import { distance } from '../perspective';
 
 /** A point and a direction of length 1. Sides run clockwise, so the page lies on a side's right. */
 export type Line = Point & { dx: number; dy: number };
 
-/** A page ends at its own rim, at a book's binding, or at the frame where it runs out of the photo. */
-export type Side = Line & { kind: 'rim' | 'binding' | 'frame' };
+/**
+ * A page ends at its own rim, at a book's binding, at the frame where it runs out of the photo, or at a guess
+ * where it has the desk's colour.
+ */
+export type Side = Line & { kind: 'rim' | 'binding' | 'frame' | 'guess' };
 
 /** The same sides or corners in the same order, from another start. */
 export function startingAt<Item>(ring: Item[], index: number): Item[] {
@@ -16,7 +20,7 @@ export function between(from: Point, to: Point, share: number): Point {
 }
 
 export function lineThrough(from: Point, to: Point): Line {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = distance(from, to);
   return { x: from.x, y: from.y, dx: (to.x - from.x) / length, dy: (to.y - from.y) / length };
 }
 
@@ -53,6 +57,12 @@ export function crossing(first: Line, second: Line): Point {
 /** The corner at which each of four sides starts. */
 export function cornersOf([a, b, c, d]: Line[]): Quad {
   return [crossing(d, a), crossing(a, b), crossing(b, c), crossing(c, d)];
+}
+
+/** The ends of the first side after sliding outwards along its neighbours, which keeps it in perspective. */
+export function firstSideMovedOut([start, end, farEnd, farStart]: Quad, length: number): [Point, Point] {
+  const share = (2 * length) / (distance(start, farStart) + distance(end, farEnd));
+  return [between(start, farStart, -share), between(end, farEnd, -share)];
 }
 
 /** The line nearest to the points, by least squares. */

@@ -5,14 +5,17 @@ import { chooseOutline } from './chooseOutline';
 import { findEdges } from './edges';
 import { trimFacingPage } from './facingPage';
 import { joinEdges } from './joinEdges';
-import { cornersOf, startingAt, type Line } from './lines';
+import { cornersOf, startingAt, type Line, type Side } from './lines';
 import { refineSides } from './refineSides';
-import { readScene } from './scene';
+import { readScene, type Scene } from './scene';
 import type { SmallCopies } from './smallCopies';
 import { squareOpenSides } from './squareOpenSides';
+import { widenOutline } from './widenOutline';
 
-/** The sine of a quarter of a degree. No hand holds a camera that straight. */
+/** A quarter of a degree. No hand holds a camera that straight. */
 const MAX_DRAWN_TILT = 0.004;
+/** A sheet lies up to 3° askew in a scanner, and the sides of a box on it agree to within half a degree. */
+const MAX_SCANNED = { tilt: 0.05, tiltSpread: 0.01, deskShare: 0.75 };
 const MAX_PAGE_SHARE = 0.96;
 
 /** The page's corners in fractions of the photo, or null where the whole photo should be kept. */
@@ -20,9 +23,12 @@ export function locatePage(copies: SmallCopies): Quad | null {
   const scene = readScene(copies);
   const borders = findBorders(scene, joinEdges(findEdges(scene)));
   const outline = chooseOutline(scene, borders);
-  if (!outline || isDrawnBox(outline)) return null;
+  if (!outline || isDrawnBox(outline) || isScannedBox(scene, outline)) return null;
 
-  const sides = refineSides(scene, trimFacingPage(scene, outline));
+  const widened = widenOutline(scene, borders, trimFacingPage(scene, outline));
+  if (!widened) return null;
+
+  const sides = refineSides(scene, widened);
   if (fillsFrame(scene, sides)) return null;
 
   const corners = cornersOf(fromTop(squareOpenSides(scene, sides)));
@@ -31,7 +37,23 @@ export function locatePage(copies: SmallCopies): Quad | null {
 
 /** A box that lines up exactly with the frame is part of a screenshot or a scan. */
 function isDrawnBox(sides: Line[]): boolean {
-  return sides.every(({ dx, dy }) => Math.min(Math.abs(dx), Math.abs(dy)) < MAX_DRAWN_TILT);
+  return sides.every((side) => Math.abs(tiltOf(side)) < MAX_DRAWN_TILT);
+}
+
+/** A box that is nearly upright, without perspective and without a desk all round it, is part of a crooked scan. */
+function isScannedBox({ deskShare }: Scene, sides: Side[]): boolean {
+  const tilts = sides.filter(({ kind }) => kind !== 'frame').map(tiltOf);
+  return (
+    tilts.length > 1 &&
+    tilts.every((tilt) => Math.abs(tilt) < MAX_SCANNED.tilt) &&
+    Math.max(...tilts) - Math.min(...tilts) < MAX_SCANNED.tiltSpread &&
+    deskShare < MAX_SCANNED.deskShare
+  );
+}
+
+/** The tangent of the clockwise turn from the nearest side of the frame. */
+function tiltOf({ dx, dy }: Line): number {
+  return Math.abs(dx) > Math.abs(dy) ? dy / dx : -dx / dy;
 }
 
 function fillsFrame({ width, height }: Size, sides: Line[]): boolean {
