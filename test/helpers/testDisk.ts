@@ -18,6 +18,7 @@ export class TestDisk {
   /** Runs before each operation of the app. It can throw to fail the operation, or wait to delay it. */
   intercept: (operation: DiskOperation) => unknown = () => {};
   private launchCount = 0;
+  private readonly begunChanges: Promise<unknown>[] = [];
 
   /** For the test's own use. Nothing here is intercepted. */
   get files(): Files {
@@ -49,6 +50,11 @@ export class TestDisk {
     this.launchCount++;
   }
 
+  /** Waits for the copies and moves that had already begun, which a kill does not stop. */
+  async settle() {
+    await Promise.allSettled(this.begunChanges);
+  }
+
   mend() {
     this.intercept = () => {};
   }
@@ -66,21 +72,26 @@ export class TestDisk {
       if (launch === this.launchCount) await this.intercept({ kind, target });
       if (launch !== this.launchCount) throw new Error('The app was killed.');
     };
-    return { files: guardFiles(this.files, guard), storage: createStorage(this.values, guard) };
+    const track: Track = (change) => {
+      this.begunChanges.push(change);
+      return change;
+    };
+    return { files: guardFiles(this.files, guard, track), storage: createStorage(this.values, guard) };
   }
 }
 
 type Guard = (kind: DiskOperation['kind'], target: string) => Promise<void>;
+type Track = (change: Promise<void>) => Promise<void>;
 
-function guardFiles(files: Files, guard: Guard): Files {
+function guardFiles(files: Files, guard: Guard, track: Track): Files {
   return {
     ...files,
     read: (uri) => guard('read', uri).then(() => files.read(uri)),
     readBase64: (uri) => guard('read', uri).then(() => files.readBase64(uri)),
     list: (uri) => guard('read', uri).then(() => files.list(uri)),
     write: (uri, bytes) => guard('write', uri).then(() => files.write(uri, bytes)),
-    copy: (from, to) => guard('write', to).then(() => files.copy(from, to)),
-    move: (from, to) => guard('write', to).then(() => files.move(from, to)),
+    copy: (from, to) => guard('write', to).then(() => track(files.copy(from, to))),
+    move: (from, to) => guard('write', to).then(() => track(files.move(from, to))),
     remove: (uri) => guard('remove', uri).then(() => files.remove(uri)),
     async openWriter(uri) {
       await guard('write', uri);

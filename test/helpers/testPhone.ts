@@ -17,10 +17,11 @@ import { TestSharing } from './testSharing';
 
 const phones: TestPhone[] = [];
 
-afterEach(() => {
+afterEach(async () => {
   for (const { disk } of phones.splice(0)) {
     disk.killApp();
-    fs.rmSync(disk.root, { recursive: true, force: true, maxRetries: 3 });
+    await disk.settle();
+    fs.rmSync(disk.root, { recursive: true });
   }
 });
 
@@ -59,6 +60,7 @@ export class TestPhone {
   /** The services of one launch. */
   async createServices(): Promise<Services> {
     const { files, storage } = this.disk.connect();
+    await this.disk.settle();
     return {
       ai: this.ai,
       camera: this.camera,
