@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openDocument } from '../../src/app/documents/openDocument';
 import { savePageEdits } from '../../src/app/editing/pageChanges';
 import { NO_EDITS } from '../../src/imaging/edits';
 import { STORAGE_FULL_MESSAGE } from '../../src/lib/errors';
 import type { Quad } from '../../src/lib/geometry';
+import { savedPages } from '../helpers/editing';
 import { importFromFiles } from '../helpers/libraryActions';
 import { dropPage, openPageGrid, shownOrder } from '../helpers/libraryScreens';
 import { openApp, tap } from '../helpers/openApp';
@@ -101,13 +101,14 @@ test('the document’s menu undoes straightening', async () => {
     { x: 0, y: 1 },
   ];
   await store.dispatch(savePageEdits(id, pages[0].id, { ...NO_EDITS, corners }));
+  const [{ renderedUri }] = await savedPages(store, id);
   await openApp(phone);
 
   for (const name of ['Biology', 'Document options', 'Undo straightening', 'Undo']) await tap(name);
-  await screen.findByLabelText('Page 1');
+  // The straightened image only goes once the new one is saved.
+  await waitFor(() => expect(phone.disk.listFiles()).not.toContain(`library/${renderedUri}`));
 
-  const saved = await (await phone.launch()).dispatch(openDocument(id));
-  expect(saved.pages).toMatchObject([{ edits: { corners: null } }]);
+  expect(await savedPages(await phone.launch(), id)).toMatchObject([{ edits: { corners: null } }]);
 });
 
 describe('the preview', () => {

@@ -138,7 +138,7 @@ test('a closed connection cancels the model call', async () => {
 
   // This model never answers, so only the server can close the call.
   await expect(model.calls[0].closed).resolves.toBeDefined();
-}, 20_000);
+});
 
 describe('secrets', () => {
   const SECRETS = new RegExp(`${MODEL_KEY}|Lighthouse`);
