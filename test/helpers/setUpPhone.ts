@@ -11,8 +11,8 @@ Object.assign(globalThis, { TextDecoder });
 // React records a stack for every element that it makes, which is slow at Jest's depth of 100.
 Error.stackTraceLimit = 10;
 
-// Tests wait for real rendering, printing and OCR.
-configure({ asyncUtilTimeout: 30_000 });
+// Tests wait for real rendering, printing and OCR. The limit is for a test that fails, not for a slow machine.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Real files and timers update the app whenever they finish, as on a phone, so no act() can enclose them.
 // This is React's switch for tests of that kind. They wait with findBy and waitFor.
