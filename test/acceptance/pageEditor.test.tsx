@@ -33,9 +33,9 @@ async function placeSignature() {
 
 test('check 4: the thumbnail shows a crop, a rotation and Black & white, and the original is unchanged', async () => {
   const redMarkOnGrey =
-    '<rect width="120" height="160" fill="#b0b0b0"/><rect x="12" y="12" width="48" height="12" fill="#a00000"/>';
+    '<rect width="480" height="640" fill="#b0b0b0"/><rect x="48" y="48" width="192" height="48" fill="#a00000"/>';
   const { phone, document, readPages } = await startEditing({
-    photos: [await drawnPhoto(120, 160, redMarkOnGrey)],
+    photos: [await drawnPhoto(480, 640, redMarkOnGrey)],
   });
   const readSource = () => phone.disk.files.read(phone.disk.files.libraryUri(document.pages[0].sourceUri));
   const original = await readSource();
