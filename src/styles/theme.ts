@@ -42,7 +42,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 
 
 export const radii = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, pill: 999 } as const;
 
-export const sizes = { target: 44, button: 52, icon: 24, smallIcon: 20 } as const;
+export const sizes = { target: 44, button: 52, twoLineField: 76, icon: 24, smallIcon: 20 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
 

@@ -10,6 +10,7 @@ import {
 
 import { textDirection } from '../../lib/textDirection';
 import { colors, inputText, radii, sizes, spacing, textStyles } from '../../styles/theme';
+import ErrorText from './ErrorText';
 import { useImmediateValue } from './hooks/useImmediateValue';
 import Text, { MAX_FONT_SCALE } from './Text';
 
@@ -20,6 +21,8 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   /** For a field that a title just above it already names. Screen readers still hear the label. */
   isLabelHidden?: boolean;
   error?: string | null;
+  /** Its colour while it has no focus. */
+  fill?: string;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -29,6 +32,7 @@ export default function TextField({
   onChangeText,
   isLabelHidden = false,
   error,
+  fill = colors.field,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -54,6 +58,7 @@ export default function TextField({
         cursorColor={colors.primary}
         style={[
           styles.input,
+          { backgroundColor: fill },
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
@@ -61,11 +66,7 @@ export default function TextField({
         ]}
         {...inputProps}
       />
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="label" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
     </View>
   );
 }
@@ -79,12 +80,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.divider,
-    backgroundColor: colors.field,
   },
   multiline: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 2 * sizes.button,
+    minHeight: sizes.twoLineField,
     lineHeight: textStyles.reading.lineHeight,
     textAlignVertical: 'top',
   },

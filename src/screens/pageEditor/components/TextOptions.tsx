@@ -1,10 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ErrorText from '../../../components/common/ErrorText';
 import IconButton from '../../../components/common/IconButton';
-import Text from '../../../components/common/Text';
 import InkPicker from '../../../components/signatures/InkPicker';
 import { TEXT_INKS } from '../../../data/inks';
 import type { Editor } from '../hooks/useEditor';
@@ -34,7 +34,7 @@ export default function TextOptions({ editor }: TextOptionsProps): ReactElement 
         />
         <IconButton icon={Pencil} label="Edit text" onPress={() => editor.chooseTool('typing', overlay.id)} />
         <IconButton
-          icon={Trash}
+          icon={Trash2}
           label="Remove text"
           tone="danger"
           onPress={() => editor.commit((edits) => withoutOverlay(edits, overlay))}
@@ -48,11 +48,7 @@ export default function TextOptions({ editor }: TextOptionsProps): ReactElement 
         onSlide={(fontSize) => previewText({ ...overlay, fontSize })}
         onRelease={(fontSize) => setText({ ...overlay, fontSize })}
       />
-      {overlay.h > 1 && (
-        <Text role="alert" variant="label" tone="danger">
-          This text runs off the page. Make it smaller or shorter.
-        </Text>
-      )}
+      {overlay.h > 1 && <ErrorText>This text runs off the page. Make it smaller or shorter.</ErrorText>}
     </>
   );
 }

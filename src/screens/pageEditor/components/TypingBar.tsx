@@ -35,5 +35,5 @@ export default function TypingBar({ editor, overlay }: TypingBarProps): ReactEle
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingVertical: spacing.xs },
-  field: { flex: 1, height: 2 * sizes.button },
+  field: { flex: 1, height: sizes.twoLineField },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { AskedQuestion } from '../../../app/study/askedQuestions';
 import Button from '../../../components/common/Button';
+import ErrorText from '../../../components/common/ErrorText';
 import Sheet from '../../../components/common/Sheet';
 import Text from '../../../components/common/Text';
 import TextField from '../../../components/common/TextField';
@@ -20,12 +21,16 @@ export default function CorrectionSheet({ title, question, onClose }: Correction
     change({ options: draft.options.map((option, index) => (index === changedIndex ? text : option)) });
   }
 
+  // Above a keyboard only two answers are in view, so their error is pinned to the button that it disables.
+  const footer = (
+    <>
+      {problems?.options && <ErrorText>{problems.options[0]}</ErrorText>}
+      <Button label="Save" isBusy={save.isBusy} isDisabled={problems !== null} onPress={save.run} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={title}
-      onClose={cancel.run}
-      footer={<Button label="Save" isBusy={save.isBusy} isDisabled={problems !== null} onPress={save.run} />}
-    >
+    <Sheet title={title} onClose={cancel.run} footer={footer}>
       <TextField
         label="Question"
         multiline
@@ -47,11 +52,6 @@ export default function CorrectionSheet({ title, question, onClose }: Correction
           onMarkCorrect={() => change({ answerIndex: index })}
         />
       ))}
-      {problems?.options && (
-        <Text role="alert" aria-live="polite" variant="label" tone="danger">
-          {problems.options[0]}
-        </Text>
-      )}
       <TextField
         label="Explanation"
         multiline

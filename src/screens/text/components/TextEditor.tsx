@@ -14,7 +14,7 @@ import Screen from '../../../components/common/Screen';
 import TextField from '../../../components/common/TextField';
 import { pageNumberOf } from '../../../components/documents/pageNumberOf';
 import { useAppNavigation } from '../../../navigation/routes';
-import { spacing } from '../../../styles/theme';
+import { colors, spacing } from '../../../styles/theme';
 
 type TextEditorProps = { document: Document; pageId: string };
 
@@ -63,6 +63,7 @@ export default function TextEditor({ document, pageId }: TextEditorProps): React
         value={text}
         error={problem}
         onChangeText={setText}
+        fill={colors.card}
         style={styles.field}
       />
     </Screen>
