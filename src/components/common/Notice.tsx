@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import Button from './Button';
+import { useTextRoom } from './hooks/useTextRoom';
 import Text from './Text';
 import type { Tone } from './Text';
 
@@ -27,15 +28,16 @@ const LOOKS: Record<NoticeKind, { icon: LucideIcon; fill: string; tone: Tone }> 
   error: { icon: CircleAlert, fill: colors.dangerTint, tone: 'danger' },
 };
 
-/** With less room than this for the message, the action moves below it. */
-const MIN_MESSAGE_WIDTH = 200;
+/** With less room than this for its words, the action moves below them. */
+const MIN_WIDTHS = { untitled: 160, titled: 200 };
 
 export default function Notice({ kind, title, message, action }: NoticeProps): ReactElement {
   const { icon: Icon, fill, tone } = LOOKS[kind];
+  const textRoom = useTextRoom(title === undefined ? MIN_WIDTHS.untitled : MIN_WIDTHS.titled);
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: fill }]}>
-      <View style={styles.statement}>
+      <View style={[styles.statement, textRoom]}>
         <Icon size={sizes.smallIcon} color={colors[tone]} />
         <View style={styles.texts}>
           {title !== undefined && (
@@ -56,12 +58,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.md,
   },
-  statement: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, flexDirection: 'row', gap: spacing.sm },
+  statement: { flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1 },
-  action: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
+  action: { marginStart: 'auto', paddingHorizontal: spacing.lg, backgroundColor: colors.card },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
+import { useTextRoom } from './hooks/useTextRoom';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -15,6 +16,8 @@ export type RowProps = {
   isDisabled?: boolean;
 };
 
+const MIN_TEXT_WIDTH = 84;
+
 /** The line that menus, settings and tick lists are made of. Its children sit at its far end. */
 export default function Row({
   label,
@@ -26,6 +29,7 @@ export default function Row({
   children,
   ...accessibility
 }: RowProps & AccessibilityProps & { children?: ReactNode }): ReactElement {
+  const textRoom = useTextRoom(MIN_TEXT_WIDTH);
   const labelTone = isDestructive ? 'danger' : 'text';
   const content = (
     <>
@@ -34,13 +38,15 @@ export default function Row({
           <Icon size={sizes.smallIcon} color={isDestructive ? colors.danger : colors.primary} />
         </View>
       )}
-      <View style={styles.texts}>
-        <Text variant="button" tone={isDisabled ? 'muted' : labelTone}>
-          {label}
-        </Text>
-        {description !== undefined && <Text tone="muted">{description}</Text>}
+      <View style={styles.body}>
+        <View style={textRoom}>
+          <Text variant="button" tone={isDisabled ? 'muted' : labelTone} numberOfLines={3}>
+            {label}
+          </Text>
+          {description !== undefined && <Text tone="muted">{description}</Text>}
+        </View>
+        {children}
       </View>
-      {children}
     </>
   );
 
@@ -79,5 +85,12 @@ const styles = StyleSheet.create({
   },
   destructiveIcon: { backgroundColor: colors.dangerTint },
   disabled: { opacity: opacities.disabled },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
 });

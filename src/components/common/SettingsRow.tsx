@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import Row from './Row';
 import type { RowProps } from './Row';
 import Text from './Text';
@@ -12,16 +12,19 @@ type SettingsRowProps = RowProps & { value?: string };
 export default function SettingsRow({ value, ...row }: SettingsRowProps): ReactElement {
   return (
     <Row {...row} aria-valuetext={value}>
-      {value !== undefined && (
-        <Text variant="label" tone="supporting" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {row.onPress && !row.isDestructive && <ChevronRight size={sizes.smallIcon} color={colors.muted} />}
+      <View style={styles.end}>
+        {value !== undefined && (
+          <Text variant="label" tone="supporting" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {row.onPress && !row.isDestructive && <ChevronRight size={sizes.smallIcon} color={colors.muted} />}
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '45%', textAlign: 'right' },
+  end: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  value: { flexShrink: 1 },
 });

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../styles/theme';
 import Button from '../common/Button';
+import ErrorText from '../common/ErrorText';
+import { useTextRoom } from '../common/hooks/useTextRoom';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 
@@ -15,6 +17,8 @@ type JobFailureProps = {
   onDismiss: () => void;
 };
 
+const MIN_TEXT_WIDTH = 160;
+
 export default function JobFailure({
   reason,
   note,
@@ -22,25 +26,27 @@ export default function JobFailure({
   onRetry,
   onDismiss,
 }: JobFailureProps): ReactElement {
+  const textRoom = useTextRoom(MIN_TEXT_WIDTH);
+
   return (
     <View style={styles.failure}>
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        <Text variant="label" tone="danger">
-          {reason}
-        </Text>
+      <View accessible style={[styles.texts, textRoom]}>
+        <ErrorText>{reason}</ErrorText>
         <Text variant="caption" tone="supporting">
           {note}
         </Text>
       </View>
-      <Button
-        label="Retry"
-        variant="plain"
-        isCompact
-        isDisabled={!canRetry}
-        onPress={onRetry}
-        style={styles.retry}
-      />
-      <IconButton icon={X} label="Dismiss" tone="supporting" onPress={onDismiss} />
+      <View style={styles.buttons}>
+        <Button
+          label="Retry"
+          variant="plain"
+          isCompact
+          isDisabled={!canRetry}
+          onPress={onRetry}
+          style={styles.retry}
+        />
+        <IconButton icon={X} label="Dismiss" tone="supporting" onPress={onDismiss} />
+      </View>
     </View>
   );
 }
@@ -48,11 +54,13 @@ export default function JobFailure({
 const styles = StyleSheet.create({
   failure: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.dangerTint,
   },
-  texts: { flex: 1, paddingHorizontal: spacing.md },
+  texts: { paddingHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   retry: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
 });

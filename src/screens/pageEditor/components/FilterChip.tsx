@@ -43,7 +43,7 @@ export default function FilterChip({ filter, preview, isChosen, onPress }: Filte
 }
 
 const styles = StyleSheet.create({
-  chip: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  chip: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
   sample: { ...SAMPLE, borderRadius: radii.md, overflow: 'hidden', pointerEvents: 'none' },
   rim: { ...StyleSheet.absoluteFill, borderRadius: radii.md, borderWidth: 1, borderColor: colors.disabled },
   chosenRim: { borderWidth: 3, borderColor: colors.primary },

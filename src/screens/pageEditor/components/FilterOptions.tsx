@@ -1,6 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Button from '../../../components/common/Button';
 import { FILTERS } from '../../../imaging/edits';
@@ -21,7 +21,14 @@ export default function FilterOptions({ editor, preview, onApplyToAll }: FilterO
   const { brightness } = editor.edits;
   return (
     <>
-      <View role="radiogroup" aria-label="Filter" style={styles.chips}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Filter"
+        alwaysBounceHorizontal={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
         {FILTERS.map((filter) => (
           <FilterChip
             key={filter}
@@ -31,7 +38,7 @@ export default function FilterOptions({ editor, preview, onApplyToAll }: FilterO
             onPress={() => setFilter(filter)}
           />
         ))}
-      </View>
+      </ScrollView>
       <SliderRow
         label="Brightness"
         range={BRIGHTNESS_RANGE}
@@ -53,5 +60,6 @@ function withSign(value: number): string {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', marginHorizontal: -spacing.sm, paddingVertical: spacing.xs },
+  row: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  chips: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });
