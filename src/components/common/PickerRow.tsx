@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../styles/theme';
 import type { ChoiceProps } from './choice';
 import PickerSheet from './PickerSheet';
-import type { RowProps } from './Row';
+import Row, { type RowProps } from './Row';
 import SettingsRow from './SettingsRow';
+import SystemPicker from './SystemPicker';
 
-type PickerRowProps<Value> = ChoiceProps<Value> & Omit<RowProps, 'onPress' | 'isDestructive'>;
+type PickerRowProps<Value> = ChoiceProps<Value> & Pick<RowProps, 'label' | 'icon'> & { value: Value };
 
-/** A row that shows the chosen value, and opens a picker to change it. */
+/** One choice among many. Android's dropdown stands under the row, and the wheel of iOS opens from it. */
 export default function PickerRow<Value extends string | number>({
   options,
   value,
@@ -16,6 +19,15 @@ export default function PickerRow<Value extends string | number>({
 }: PickerRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+
+  if (Platform.OS !== 'ios') {
+    return (
+      <View style={styles.withDropdown}>
+        <Row {...row} />
+        <SystemPicker label={row.label} options={options} value={value} onChange={onChange} />
+      </View>
+    );
+  }
 
   return (
     <>
@@ -32,3 +44,7 @@ export default function PickerRow<Value extends string | number>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  withDropdown: { paddingBottom: spacing.md },
+});

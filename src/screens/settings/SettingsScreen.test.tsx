@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { openApp, restartApp, tap } from '../../../test/helpers/openApp';
 import { addDocument } from '../../../test/helpers/testDocuments';
@@ -27,24 +28,35 @@ async function restoreFromPhoto() {
   await screen.findByText('Nothing was restored');
 }
 
+/** Android shows its dropdown at once. On iOS, the row opens a wheel. */
+async function findPicker(label: string) {
+  if (Platform.OS === 'ios') await tap(label);
+  const pickers = await screen.findAllByTestId('picker');
+  return pickers.find(({ props }) => props.accessibilityLabel === label)!;
+}
+
+async function shownChoice(label: string) {
+  const { items, selected, selectedIndex } = (await findPicker(label)).props;
+  return items[Platform.OS === 'ios' ? selectedIndex : selected].label;
+}
+
 test('the version is shown', () => {
   expect(screen.getByText('1.2.3')).toBeVisible();
 });
 
-test('the translation language starts as the phone’s', () => {
-  expect(screen.getByRole('button', { name: 'Translation language' })).toHaveTextContent(/French/);
+test('the translation language starts as the phone’s', async () => {
+  expect(await shownChoice('Translation language')).toBe('French');
 });
 
 test('a chosen summary length is still there after a restart', async () => {
-  await tap('Summary length');
-  await fireEvent(screen.getByTestId('picker'), 'valueChange', 'short', 0);
-  await tap('Done');
+  await fireEvent(await findPicker('Summary length'), 'valueChange', 'short', 0);
+  if (Platform.OS === 'ios') await tap('Done');
   await waitFor(() => expect(phone.disk.values.get('persisted')).toContain('short'));
 
   await restartApp(phone);
   await tap('Settings');
 
-  expect(screen.getByRole('button', { name: 'Summary length' })).toHaveTextContent(/Short/);
+  expect(await shownChoice('Summary length')).toBe('Short');
 });
 
 test('Delete all data asks first', async () => {
