@@ -6,6 +6,8 @@ import Dialog from './Dialog';
 
 export type Question = {
   title: string;
+  /** The name of what it is about. Inside an English sentence, an Arabic one would wrap out of order. */
+  subject?: string;
   message: string;
   confirmLabel: string;
   /** Null for news that can only be acknowledged. */
@@ -17,6 +19,7 @@ type ConfirmDialogProps = Question & { onConfirm: () => void; onCancel: () => vo
 
 export default function ConfirmDialog({
   title,
+  subject,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -25,7 +28,7 @@ export default function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
+    <Dialog title={title} subject={subject} message={message} onDismiss={onCancel}>
       <ButtonRow>
         {cancelLabel !== null && <Button label={cancelLabel} variant="neutral" onPress={onCancel} />}
         <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />

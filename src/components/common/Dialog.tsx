@@ -6,12 +6,18 @@ import { colors, radii, spacing } from '../../styles/theme';
 import Overlay from './Overlay';
 import Text from './Text';
 
-type DialogProps = { title: string; message?: string; onDismiss?: () => void; children: ReactNode };
+type DialogProps = {
+  title: string;
+  subject?: string;
+  message?: string;
+  onDismiss?: () => void;
+  children: ReactNode;
+};
 
 const DIALOG_WIDTH = 320;
 
 /** A card in the middle of the screen. It is open for as long as it is mounted. */
-export default function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+export default function Dialog({ title, subject, message, onDismiss, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
@@ -27,6 +33,11 @@ export default function Dialog({ title, message, onDismiss, children }: DialogPr
               <Text role="heading" variant="dialogTitle" isCentered>
                 {title}
               </Text>
+              {subject !== undefined && (
+                <Text variant="cardTitle" isCentered numberOfLines={3}>
+                  {subject}
+                </Text>
+              )}
               {message !== undefined && (
                 <Text tone="supporting" isCentered>
                   {message}

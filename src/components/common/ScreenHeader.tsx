@@ -3,8 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mainScript } from '../../lib/textDirection';
-import { scriptStyle } from '../../styles/scriptStyle';
 import { spacing } from '../../styles/theme';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -31,14 +29,8 @@ export default function ScreenHeader({
   return (
     <View style={styles.header}>
       {leading ?? <IconButton icon={ChevronLeft} label="Back" tone={tone} onPress={navigation.goBack} />}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="section"
-          tone={tone}
-          numberOfLines={1}
-          style={[styles.line, scriptStyle(mainScript(title), 'section')]}
-        >
+      <View style={[styles.titles, !actions && styles.lastTitles]}>
+        <Text role="heading" variant="section" tone={tone} numberOfLines={1} style={styles.line}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -60,6 +52,7 @@ export default function ScreenHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
   titles: { flex: 1 },
+  lastTitles: { paddingEnd: spacing.sm },
   // An Arabic title stays beside the Back button too.
   line: { textAlign: 'left' },
 });

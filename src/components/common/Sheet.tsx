@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mainScript } from '../../lib/textDirection';
-import { scriptStyle } from '../../styles/scriptStyle';
+import { textDirection } from '../../lib/textDirection';
 import { colors, durations, radii, spacing } from '../../styles/theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -50,7 +49,7 @@ export default function Sheet({
             role="heading"
             variant="sheetTitle"
             numberOfLines={2}
-            style={[styles.title, scriptStyle(mainScript(title), 'sheetTitle')]}
+            style={[styles.title, { textAlign: textDirection(title) === 'rtl' ? 'right' : 'left' }]}
           >
             {title}
           </Text>
@@ -84,7 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.xxl, paddingEnd: spacing.md },
-  title: { flex: 1, textAlign: 'left' },
+  title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
   footer: { paddingTop: spacing.sm },
 });

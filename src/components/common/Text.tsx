@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { mainScript } from '../../lib/textDirection';
+import { scriptStyle } from '../../styles/scriptStyle';
 import { colors, textStyles, type TextVariant } from '../../styles/theme';
 
 /** The colours that are dark enough, or on a dark ground light enough, to be read. */
@@ -19,10 +21,20 @@ export default function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const { children } = textProps;
+  // Titles, file names and typed languages can be in any script.
+  const face = typeof children === 'string' && scriptStyle(mainScript(children), variant);
+
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[tone] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        textStyles[variant],
+        face,
+        { color: colors[tone] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...textProps}
     />
   );

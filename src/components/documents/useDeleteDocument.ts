@@ -14,7 +14,8 @@ export function useDeleteDocument(onDeleted?: () => void): Action<[NamedDocument
   return useAction(async ({ id, title }: NamedDocument) => {
     const isConfirmed = await confirm({
       title: 'Delete this document?',
-      message: `The pages, text and study material of “${title}” will be deleted for good.`,
+      subject: title,
+      message: 'Its pages, text and study material will be deleted for good.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
