@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { readPdf } from '../../dev/node/pdfium';
 import { readDocument } from '../../src/app/documents/storage/readDocument';
@@ -171,9 +172,21 @@ test('Cancel leads back from a print that is under way', async () => {
   printToFile.mockReturnValueOnce(new Promise(() => {}));
   await openExport();
   await tap('Create PDF');
-  await screen.findByText('0 of 2');
+  await screen.findByText('0 of 2 pages');
 
   await tap('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Create PDF' })).toBeVisible();
+});
+
+test('a preview that cannot be shown offers no pages to turn', async () => {
+  const Viewer = (props) => <View testID="viewer" {...props} />;
+  phone.overrides.pdfViews = { Thumbnail: View, Viewer };
+  await openDocument();
+  await tap('Convert to PDF');
+  await screen.findByRole('button', { name: 'Next page' });
+
+  await fireEvent(screen.getByTestId('viewer'), 'failure');
+
+  expect(screen.queryByRole('button', { name: 'Next page' })).toBeNull();
 });

@@ -4,20 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme';
 import Text from './Text';
 
-export type Progress = { done: number; total: number };
+export type Progress = { done: number; total: number; unit?: string };
 
 type ProgressBarProps = Progress & { label: string };
 
-export default function ProgressBar({ label, done, total }: ProgressBarProps): ReactElement {
+export default function ProgressBar({ label, done, total, unit = '' }: ProgressBarProps): ReactElement {
+  const count = `${done} of ${total} ${unit}`.trim();
+
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuetext={`${done} of ${total}`}
-      style={styles.row}
-    >
-      <Text variant="strongLabel" tone="supporting" style={styles.count}>{`${done} of ${total}`}</Text>
+    <View accessible role="progressbar" aria-label={label} aria-valuetext={count} style={styles.row}>
+      <Text variant="strongLabel" tone="supporting" style={styles.count}>
+        {count}
+      </Text>
       <View style={styles.track}>
         <View style={[styles.fill, { flex: done }]} />
         <View style={{ flex: total - done }} />

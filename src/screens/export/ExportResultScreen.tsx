@@ -7,7 +7,7 @@ import { TooLargeError } from '../../app/exports/sizeLimit';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import ErrorState from '../../components/common/ErrorState';
-import ProgressCard from '../../components/common/ProgressCard';
+import Loading from '../../components/common/Loading';
 import Screen from '../../components/common/Screen';
 import DocumentGate from '../../components/documents/DocumentGate';
 import { explain } from '../../lib/errors';
@@ -39,14 +39,14 @@ function ExportResult({ document, request }: ExportResultProps): ReactElement {
   if (state.status === 'done') {
     return <FinishedExport title={title} document={document} request={request} files={state.files} />;
   }
+  const footer = state.status === 'building' && (
+    <Button label="Cancel" variant="neutral" onPress={navigation.goBack} />
+  );
+
   return (
-    <Screen title={title} subtitle={document.title}>
+    <Screen title={title} subtitle={document.title} footer={footer}>
       {state.status === 'building' ? (
-        <ProgressCard
-          title={state.progress ? `Exporting ${state.progress.unit}` : 'Making the PDF'}
-          progress={state.progress}
-          onCancel={navigation.goBack}
-        />
+        <Loading label="Making the PDF…" progress={state.progress} />
       ) : (
         <Failure error={state.error} onRetry={retry} />
       )}

@@ -22,6 +22,7 @@ export default function PdfPreview({
   const [wantedPage, setWantedPage] = useState(1);
   const [failedUri, setFailedUri] = useState<string>();
   const pageNumber = Math.min(wantedPage, pageCount);
+  const hasFailed = failedUri === uri;
 
   return (
     <Card style={styles.card}>
@@ -32,7 +33,7 @@ export default function PdfPreview({
         <Text tone="muted">{`${countOf(pageCount, 'page')} · ${formatBytes(byteCount)}`}</Text>
       </View>
       <View style={styles.stage}>
-        {failedUri === uri ? (
+        {hasFailed ? (
           <Text tone="supporting" isCentered>
             The preview couldn’t be shown. You can still share or save the PDF.
           </Text>
@@ -42,7 +43,7 @@ export default function PdfPreview({
           </View>
         )}
       </View>
-      {pageCount > 1 && (
+      {pageCount > 1 && !hasFailed && (
         <View style={styles.pager}>
           <IconButton
             icon={ChevronLeft}
@@ -50,7 +51,10 @@ export default function PdfPreview({
             isDisabled={pageNumber === 1}
             onPress={() => setWantedPage(pageNumber - 1)}
           />
-          <Text variant="strongLabel" aria-live="polite">{`Page ${pageNumber} of ${pageCount}`}</Text>
+          <Text
+            variant="strongLabel"
+            accessibilityLiveRegion="polite"
+          >{`Page ${pageNumber} of ${pageCount}`}</Text>
           <IconButton
             icon={ChevronRight}
             label="Next page"

@@ -34,8 +34,8 @@ export function useTransfer({ busyTitle, failureTitle, work }: TransferPlan): Tr
     const total = Math.ceil(totalBytes / BYTES_PER_MEGABYTE);
     setStatus({
       title: busyTitle,
-      message: `Copying ${total} MB. Keep Dogear open.`,
-      progress: { done, total },
+      message: 'Keep Dogear open.',
+      progress: { done, total, unit: 'MB' },
       onCancel: () => controller.abort(),
     });
   }
