@@ -132,6 +132,18 @@ test('a job that fails after the user has left shows on the document’s card', 
   expect(await screen.findByText('Text failed')).toBeVisible();
 });
 
+test('the Pages tab shows an extraction until it is done', async () => {
+  await openDocument({});
+  const release = phone.ai.hold();
+  await tap('Extract text');
+
+  await tap('Pages', 'tab');
+
+  expect(await screen.findByText('Extracting text')).toBeVisible();
+  release();
+  expect(await screen.findByRole('button', { name: 'View text' })).toBeVisible();
+});
+
 test('Re-extract asks before it replaces an edit', async () => {
   await openText({ texts: ['Cells'] });
   await typeOnFirstPage('My own words');

@@ -10,6 +10,7 @@ import { unreadPages } from '../../../app/text/pageStates';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import ConnectionNotice from '../../../components/jobs/ConnectionNotice';
+import ExtractionStatus from '../../../components/text/ExtractionStatus';
 import { useAppNavigation } from '../../../navigation/routes';
 
 type PagesFooterProps = { document: Document };
@@ -23,13 +24,12 @@ export default function PagesFooter({ document }: PagesFooterProps): ReactElemen
   const showText = (): void => navigation.popTo('Document', { documentId, tab: 'text' });
 
   function handleExtractText(): void {
-    // The Text tab shows the job's progress, and its failure.
     void dispatch(extractText(documentId));
     showText();
   }
 
   return (
-    <>
+    <ExtractionStatus documentId={documentId}>
       {!isAllRead && <ConnectionNotice />}
       <ButtonRow>
         <Button
@@ -43,6 +43,6 @@ export default function PagesFooter({ document }: PagesFooterProps): ReactElemen
           <Button label="Extract text" icon={ScanText} isDisabled={!isOnline} onPress={handleExtractText} />
         )}
       </ButtonRow>
-    </>
+    </ExtractionStatus>
   );
 }

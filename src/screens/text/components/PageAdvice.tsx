@@ -38,7 +38,7 @@ export default function PageAdvice({ document, page }: PageAdviceProps): ReactEl
           kind="outdated"
           title="Outdated"
           message="The page was cropped or straightened after it was read."
-          action={{ label: 'Read again', isDisabled: !canExtract, onPress: () => void reExtract([page]) }}
+          action={{ label: 'Re-extract', isDisabled: !canExtract, onPress: () => void reExtract([page]) }}
         />
       )}
       {isDoubtful(text) && (
