@@ -39,7 +39,7 @@ export function usePageActions({ id: documentId, pages }: Document): PageActions
         }
       : {
           label: 'Add as image',
-          description: 'To crop, add text or sign',
+          description: 'To sign, crop or write on this page',
           icon: ImagePlus,
           onPress: () => navigation.navigate('AddAsImage', { documentId, pageId }),
         };

@@ -69,7 +69,9 @@ function AddAsImage({ documentId, page, pageNumber }: AddAsImageProps): ReactEle
       <RowGroup>
         <TickRow
           label="Keep both pages"
-          description={adding.canKeepBoth ? 'Or the image replaces this page.' : 'This document is full.'}
+          description={
+            adding.canKeepBoth ? 'If not, the image replaces this page.' : 'This document is full.'
+          }
           isTicked={adding.shouldKeepBoth}
           isDisabled={!adding.canKeepBoth}
           onChange={adding.setShouldKeepBoth}

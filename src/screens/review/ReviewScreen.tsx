@@ -28,7 +28,7 @@ export default function ReviewScreen({ navigation }: RouteProps<'Review'>): Reac
 
   return (
     <Screen title="Review">
-      {round.status === 'loading' && <Loading label="Gathering your questions" />}
+      {round.status === 'loading' && <Loading label="Gathering your questions…" />}
       {round.status === 'failed' && (
         <ErrorState title="Couldn’t start the review" message={round.reason} onRetry={gatherAgain} />
       )}

@@ -9,6 +9,7 @@ import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
 import ScreenFrame from '../../../components/common/ScreenFrame';
 import ScreenHeader from '../../../components/common/ScreenHeader';
+import Text from '../../../components/common/Text';
 import { usePageActions } from '../../../components/documents/usePageActions';
 import { clamp } from '../../../lib/clamp';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -46,6 +47,9 @@ export default function PagePreview({ document, firstPageId }: PagePreviewProps)
         actions={<IconButton {...deleteAction(page)} tone="inverse" />}
       />
       <PageStage page={page} hasPrevious={hasPrevious} hasNext={hasNext} onTurn={turn} />
+      <Text variant="caption" tone="inverse" isCentered style={styles.hint}>
+        {editAction(page).description}
+      </Text>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
         <IconButton
           icon={ChevronLeft}
@@ -70,12 +74,12 @@ export default function PagePreview({ document, firstPageId }: PagePreviewProps)
 }
 
 const styles = StyleSheet.create({
+  hint: { padding: spacing.sm },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
   },
   edit: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export default function ZoomableImage({ page, onZoomChange }: ZoomableImageProps
     <Zoomable scale={scale} isDoubleTapEnabled>
       {/* The thumbnail shows at once, until the page has been decoded over it. */}
       <StoredImage uri={page.thumbnailUri} />
-      <StoredImage uri={page.renderedUri} allowDownscaling={false} alt="The page" />
+      <StoredImage uri={page.renderedUri} allowDownscaling={false} accessible alt="The page" />
     </Zoomable>
   );
 }

@@ -58,13 +58,14 @@ export default function Retake({ documentId, pageId, onClose }: RetakeProps): Re
   return (
     <Sheet title="Use this photo?" footer={footer} onClose={onClose}>
       <Image
+        accessible
         accessibilityLabel="The new photo"
         source={{ uri: photoUri }}
         cachePolicy="none"
         contentFit="contain"
         style={{ height: height * PHOTO_SHARE_OF_SCREEN }}
       />
-      <Text tone="supporting">The old photo, its edits and its text will go.</Text>
+      <Text tone="supporting">It replaces the old photo, its edits and its text.</Text>
     </Sheet>
   );
 }
