@@ -34,15 +34,16 @@ async function placeOf(target: Locator) {
 }
 
 test('a crop dragged by its corner is still there when the page is reopened', async ({ page }) => {
+  const cropWidth = async () => (await placeOf(button(page, 'Crop area'))).w;
   await button(page, 'Crop').click();
   await drag(button(page, 'Top left corner'), [80, 120]);
-  const dragged = await placeOf(button(page, 'Crop area'));
+  await expect.poll(cropWidth).toBeLessThan(0.8);
+  const draggedWidth = await cropWidth();
 
   await saveAndReopen(page);
   await button(page, 'Crop').click();
 
-  expect(dragged.w).toBeLessThan(0.8);
-  expect((await placeOf(button(page, 'Crop area'))).w).toBeCloseTo(dragged.w);
+  await expect.poll(cropWidth).toBeCloseTo(draggedWidth);
 });
 
 test('a signature drawn on the pad is saved on the page', async ({ page }) => {
@@ -57,15 +58,16 @@ test('a signature drawn on the pad is saved on the page', async ({ page }) => {
 
 test('text stays where it was dragged', async ({ page }) => {
   const text = button(page, 'Text: Read this by Friday');
+  const textX = async () => (await placeOf(text)).x;
   await button(page, 'Add text').click();
   await page.getByLabel('Text on the page').fill('Read this by Friday');
   await button(page, 'Done').click();
-  const typed = await placeOf(text);
+  const typedX = await textX();
   await drag(text, [70, 150]);
-  const dragged = await placeOf(text);
+  await expect.poll(textX).toBeGreaterThan(typedX + 0.15);
+  const draggedX = await textX();
 
   await saveAndReopen(page);
 
-  expect(dragged.x).toBeGreaterThan(typed.x + 0.15);
-  expect((await placeOf(text)).x).toBeCloseTo(dragged.x);
+  await expect.poll(textX).toBeCloseTo(draggedX);
 });

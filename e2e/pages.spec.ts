@@ -33,12 +33,13 @@ test('check 3: page 3, dragged to the first position, is still there after a res
 
   await launchApp(page);
   await button(page, /^Photos/).click();
-  expect(await pictures(page)).toEqual([third, first, second]);
+  await expect.poll(() => pictures(page)).toEqual([third, first, second]);
 });
 
 test('a swipe turns the page in the preview', async ({ page }) => {
   await button(page, 'Page 1').click();
-  await page.getByRole('heading', { name: 'Page 1 of 3' }).waitFor();
+  // Hovering waits until the preview is laid out and still.
+  await button(page, 'Edit page').hover();
 
   await page.mouse.move(340, 400);
   await page.mouse.down();
