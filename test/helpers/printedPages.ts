@@ -23,8 +23,8 @@ const FONTS = [
 ] as const;
 const LINE_PITCH = 40;
 
-/** `x` is where the text starts, which for Arabic is its right end. */
-type Text = { text: string; x: number; y: number; color?: string };
+/** `x` is where the text starts, which for Arabic is its right end. `degrees` turns it clockwise about there. */
+type Text = { text: string; x: number; y: number; color?: string; size?: number; degrees?: number };
 type Patch = { x: number; y: number; width: number; height: number; color: string };
 
 export function linesAt(x: number, y: number, lines: string[], color = 'black'): Text[] {
@@ -52,11 +52,14 @@ export async function printPage(items: (Text | Patch)[], paper = 'white'): Promi
   for (const item of items) {
     const color = skia.Color(item.color ?? 'black');
     if ('text' in item) {
-      const style = { fontFamilies: [...FONTS], fontSize: 24, wordSpacing: 3, color };
+      const style = { fontFamilies: [...FONTS], fontSize: item.size ?? 24, wordSpacing: 3, color };
       const paragraph = skia.ParagraphBuilder.Make({}, fonts).pushStyle(style).addText(item.text).build();
       paragraph.layout(PAGE.width);
       const isArabic = /\p{Script=Arabic}/u.test(item.text);
+      canvas.save();
+      canvas.rotate(item.degrees ?? 0, item.x, item.y);
       paragraph.paint(canvas, isArabic ? item.x - paragraph.getLongestLine() : item.x, item.y);
+      canvas.restore();
     } else {
       const paint = skia.Paint();
       paint.setColor(color);

@@ -14,6 +14,7 @@ export interface Box {
 
 export const widthOf = (box: Box): number => box.right - box.left;
 export const heightOf = (box: Box): number => box.bottom - box.top;
+export const lengthInHeights = (box: Box): number => widthOf(box) / heightOf(box);
 export const centreX = (box: Box): number => (box.left + box.right) / 2;
 export const centreY = (box: Box): number => (box.top + box.bottom) / 2;
 
@@ -59,6 +60,10 @@ export function intersect(a: Box, b: Box): Box {
 
 export function grow({ left, top, right, bottom }: Box, margin: number): Box {
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+export function scaleBox({ left, top, right, bottom }: Box, factor: number): Box {
+  return { left: left * factor, top: top * factor, right: right * factor, bottom: bottom * factor };
 }
 
 export function enclosePoints(points: Point[]): Box {

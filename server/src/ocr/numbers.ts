@@ -2,6 +2,10 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function shareOf<Item>(items: Item[], test: (item: Item) => boolean): number {
+  return items.filter(test).length / Math.max(1, items.length);
+}
+
 export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }

@@ -100,6 +100,14 @@ describe('photos', () => {
     expect(await textOf(image)).toBe(PROSE.join('\n'));
   });
 
+  test('a few words on bright, grainy paper are read', async () => {
+    const grain = (x: number, y: number) => Math.abs(Math.sin(x * y + x) * 10_000) % 16;
+    const page = await printPage(linesAt(80, 150, ['The water cycle']));
+    const image = await redraw(page, (x, y, at) => Math.max(0, at(x, y) - grain(x, y)));
+
+    expect(await textOf(image)).toBe('The water cycle');
+  });
+
   test('black writing on a transparent ground is read', async () => {
     expect(await textOf(await printPage(linesAt(80, 150, PROSE), 'transparent'))).toBe(PROSE.join('\n'));
   });
@@ -132,6 +140,14 @@ describe('layout', () => {
 
   test('columns are read one after the other', async () => {
     expect(await textOf(await printPage(COLUMNS))).toBe([...LEFT_COLUMN, ...RIGHT_COLUMN].join('\n'));
+  });
+
+  test('specks in a gutter do not cut the columns into rows', async () => {
+    const specks = [187, 227].map((y) => ({ x: 378, y, width: 6, height: 2, color: 'black' }));
+
+    expect(await textOf(await printPage([...specks, ...COLUMNS]))).toBe(
+      [...LEFT_COLUMN, ...RIGHT_COLUMN].join('\n'),
+    );
   });
 
   test('columns that lean are read one after the other', async () => {
@@ -200,6 +216,15 @@ describe('what cannot be read', () => {
       turn: 0,
       lines: [],
     });
+  });
+
+  test('the grain of a desk is not read as part of the lines beside it', async () => {
+    const grain = (x: number, y: number) =>
+      100 + 30 * Math.sin(y / 3 + Math.sin(x / 40)) * Math.sin(x / 25 + y / 17);
+    const page = await printPage(linesAt(170, 150, PROSE));
+    const image = await redraw(page, (x, y, at) => (x < 155 ? Math.min(110, grain(x, y)) : at(x, y)));
+
+    expect(await textOf(image)).toBe(PROSE.join('\n'));
   });
 
   test('specks in the margin are left out', async () => {

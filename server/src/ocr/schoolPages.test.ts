@@ -51,6 +51,19 @@ describe('worksheets', () => {
 });
 
 describe('lists and tables', () => {
+  const causes = [
+    'The sun warms the sea',
+    'The air rises and cools',
+    'The drops grow heavy',
+    'The ground is soaked',
+  ];
+  const effects = [
+    'so the water evaporates',
+    'so the vapour condenses',
+    'so the rain starts to fall',
+    'so the streams run high',
+  ];
+
   test('a contents page keeps its page numbers', async () => {
     const leaders = [171, 211, 251].flatMap((y) =>
       Array.from({ length: 80 }, (_, dot) => ({
@@ -72,22 +85,46 @@ describe('lists and tables', () => {
   });
 
   test('a ruled table with long cells is read row by row', async () => {
-    const causes = [
-      'The sun warms the sea',
-      'The air rises and cools',
-      'The drops grow heavy',
-      'The ground is soaked',
-    ];
-    const effects = [
-      'so the water evaporates',
-      'so the vapour condenses',
-      'so the rain starts to fall',
-      'so the streams run high',
-    ];
     const rules = [145, 185, 225, 265, 305].map((y) => ({ x: 60, y, width: 680, height: 1, color: 'black' }));
 
     expect(await textOf([...rules, ...linesAt(80, 150, causes), ...linesAt(420, 150, effects)])).toBe(
       causes.map((cause, row) => `${cause} ${effects[row]}`).join('\n'),
+    );
+  });
+
+  test('a ruled table whose cells have two lines is read cell by cell', async () => {
+    const rules = [145, 225, 305].map((y) => ({ x: 60, y, width: 680, height: 1, color: 'black' }));
+
+    const text = await textOf([...rules, ...linesAt(80, 150, causes), ...linesAt(420, 150, effects)]);
+
+    const cells = [causes.slice(0, 2), effects.slice(0, 2), causes.slice(2), effects.slice(2)];
+    expect(text.split(/\n+/)).toEqual(cells.flat());
+  });
+
+  const terms = [
+    'to look something up',
+    'to give up a habit',
+    'to get along with the others',
+    'to run out of paper',
+  ];
+  const meanings = [
+    'to search for it in a book',
+    'to stop doing it',
+    'to be friendly with them',
+    'to have none left',
+  ];
+
+  test('a vocabulary list without rules keeps each term with its meaning', async () => {
+    expect(await textOf([...linesAt(60, 150, terms), ...linesAt(440, 150, meanings)])).toBe(
+      terms.map((term, row) => `${term} ${meanings[row]}`).join('\n'),
+    );
+  });
+
+  test('two bulleted lists side by side are read one after the other', async () => {
+    const [left, right] = [terms, meanings].map((list) => list.map((item) => `• ${item}`));
+
+    expect(await textOf([...linesAt(40, 150, left), ...linesAt(440, 150, right)])).toBe(
+      [...left, ...right].join('\n'),
     );
   });
 
@@ -108,6 +145,23 @@ describe('lists and tables', () => {
     ]);
 
     expect(text).toContain('غاز carbon dioxide');
+  });
+});
+
+describe('short words that stand alone', () => {
+  const wordsUnderIntroduction = async (words: string[], y: number) =>
+    (await textOf([...INTRODUCTION, ...linesAt(80, y, words)])).split(/\n+/).slice(INTRODUCTION.length);
+
+  test('they are kept far from any longer line', async () => {
+    expect(await wordsUnderIntroduction(['be', 'up'], 380)).toEqual(['be', 'up']);
+  });
+
+  test('they keep their dots', async () => {
+    expect(await wordsUnderIntroduction(['in', 'air', 'mix'], 160)).toEqual(['in', 'air', 'mix']);
+  });
+
+  test('those without tall letters are not read as capitals', async () => {
+    expect(await wordsUnderIntroduction(['cos', 'was', 'as'], 160)).toEqual(['cos', 'was', 'as']);
   });
 });
 

@@ -2,10 +2,10 @@ import { LOW_OCR_CONFIDENCE, type OcrLanguage } from '@dogear/contract';
 
 import { halfTurn } from './box';
 import { findWriting, type Writing } from './findWriting';
-import { findDirection, findMainAngle } from './picture/direction';
-import { turnOver } from './picture/strip';
+import { cutIntoPatches, findDirection, findMainAngle, type Direction } from './picture/direction';
 import type { Survey } from './picture/survey';
 import { CLEAR_LEAD, tryScripts, type Trial } from './recognition/trial';
+import { turnRunOver } from './run';
 
 interface UprightWriting extends Writing {
   /** How far the writing is turned in the picture, clockwise, in radians. */
@@ -13,14 +13,17 @@ interface UprightWriting extends Writing {
   trial: Trial;
 }
 
-async function setUpright(survey: Survey, angle: number, hint: OcrLanguage): Promise<UprightWriting> {
-  const { runs, gutters } = findWriting(survey, findDirection(survey.main, angle));
-  const strips = runs.map((run) => run.strip);
+async function setUpright(survey: Survey, direction: Direction, hint: OcrLanguage): Promise<UprightWriting> {
+  const { angle } = direction;
+  const writing = findWriting(survey, direction);
+  const strips = writing.runs.map((run) => run.strip);
   const trial = await tryScripts(strips, hint);
-  if (!trial.isUpsideDown) return { runs, gutters, angle, trial };
+  if (!trial.isUpsideDown) return { ...writing, angle, trial };
   return {
-    runs: runs.map((run) => ({ ...halfTurn(run), strip: turnOver(run.strip) })),
-    gutters: gutters.map(halfTurn),
+    page: writing.page,
+    runs: writing.runs.map(turnRunOver),
+    gutters: writing.gutters.map(halfTurn),
+    rules: writing.rules.map(halfTurn),
     angle: angle + Math.PI,
     trial,
   };
@@ -28,12 +31,14 @@ async function setUpright(survey: Survey, angle: number, hint: OcrLanguage): Pro
 
 /** Cuts out the page's lines, and learns from a trial reading which script they are in and which way is up. */
 export async function findUprightWriting(survey: Survey, hint: OcrLanguage): Promise<UprightWriting> {
-  const angle = findMainAngle(survey.main);
-  const along = await setUpright(survey, angle, hint);
+  const { print } = survey.main;
+  const patches = cutIntoPatches(survey.main);
+  const angle = findMainAngle(patches);
+  const along = await setUpright(survey, findDirection(patches, print, angle), hint);
   if (along.trial.confidence >= LOW_OCR_CONFIDENCE) return along;
 
   // The columns of a table or a receipt can line up better than its rows.
-  const across = await setUpright(survey, angle - Math.PI / 2, hint);
+  const across = await setUpright(survey, findDirection(patches, print, angle - Math.PI / 2), hint);
   const toBeat = Math.max(LOW_OCR_CONFIDENCE, along.trial.confidence + CLEAR_LEAD);
   return across.trial.confidence > toBeat ? across : along;
 }

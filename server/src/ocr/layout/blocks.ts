@@ -27,10 +27,12 @@ function soleNeighbour<Line extends Box>(line: Line, neighbours: Line[]): Line |
   return rival && overlapX(rival, line) > 0.7 * widthOf(rival) ? undefined : main;
 }
 
-export function stackIntoBlocks<Line extends Box>(lines: Line[]): Block<Line>[] {
+export function stackIntoBlocks<Line extends Box>(lines: Line[], rules: Box[]): Block<Line>[] {
   const leading = widestLeading(lines);
   const isJustAbove = (upper: Box, lower: Box): boolean =>
-    lower.top - upper.bottom < leading && isAbove(upper, lower);
+    lower.top - upper.bottom < leading &&
+    isAbove(upper, lower) &&
+    !rules.some((rule) => isAbove(upper, rule) && isAbove(rule, lower));
   const linesAbove = (line: Line): Line[] => lines.filter((other) => isJustAbove(other, line));
   const linesBelow = (line: Line): Line[] => lines.filter((other) => isJustAbove(line, other));
 

@@ -1,4 +1,14 @@
-import { centreY, enclose, isBeside, mirror, overlapX, typicalHeight, widthOf, type Box } from '../box';
+import {
+  centreY,
+  enclose,
+  isBeside,
+  mirror,
+  overlapX,
+  overlapY,
+  typicalHeight,
+  widthOf,
+  type Box,
+} from '../box';
 import { median } from '../numbers';
 import { areOnSameRow, groupIntoRows, WIDEST_SPACE } from './rows';
 
@@ -51,7 +61,9 @@ function isProse(runs: Box[], lineHeight: number): boolean {
 
 function partsTwoColumns(margin: Box, runs: Box[], lineHeight: number): boolean {
   const after = runs.filter((run) => startsAt(run, margin, lineHeight));
-  const before = runs.filter((run) => isBeside(run, margin) && run.right <= margin.right);
+  const before = runs
+    .filter((run) => isBeside(run, margin) && run.right <= margin.right)
+    .filter((run) => after.some((other) => overlapY(run, other) > -lineHeight));
   const facing = before.filter(
     (run) => !before.some((other) => other.left > run.left && areOnSameRow(run, other)),
   );

@@ -32,9 +32,11 @@ function alignment(ends: End[], lean: Lean, histogram: Histogram): number {
   return histogram.sharpness();
 }
 
-/** Slides each box sideways until the page's margins and gutters are vertical, which in perspective they are not. */
-export function removeLean<Item extends Box>(boxes: Item[]): Item[] {
-  if (boxes.length < FEWEST_BOXES) return boxes;
+export type RemoveLean = (box: Box) => Box;
+
+/** Gives what slides a box sideways, so that the page's margins and gutters are vertical. In perspective they are not. */
+export function measureLean(boxes: Box[]): RemoveLean {
+  if (boxes.length < FEWEST_BOXES) return (box) => enclose([box]);
 
   const page = enclose(boxes);
   const lineHeight = typicalHeight(boxes);
@@ -51,9 +53,10 @@ export function removeLean<Item extends Box>(boxes: Item[]): Item[] {
     LEANS,
     (candidate) => alignment(lefts, candidate, histogram) + alignment(rights, candidate, histogram),
   );
-  return boxes.map((box, index) => ({
-    ...box,
-    left: uprightX(lefts[index], lean) * widthOf(page),
-    right: uprightX(rights[index], lean) * widthOf(page),
-  }));
+  return (box) => ({
+    left: uprightX(endOf(box, 'left'), lean) * widthOf(page),
+    top: box.top,
+    right: uprightX(endOf(box, 'right'), lean) * widthOf(page),
+    bottom: box.bottom,
+  });
 }

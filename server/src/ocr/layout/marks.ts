@@ -17,7 +17,10 @@ function isMarkOf(mark: Inked, host: Inked): boolean {
   const isSmall = heightOf(mark) < 0.5 * height && widthOf(mark) < 2 * height;
   const isNear =
     overlapX(mark, host) > -0.6 * height && Math.abs(centreY(mark) - centreY(host)) < 0.72 * height;
-  return isInside || (isSmall && isNear);
+  // A short word may have no tall letter to reach up to its dots.
+  const isDotOfShortWord =
+    widthOf(host) < 6 * height && overlapX(mark, host) > 0 && overlapY(mark, host) > -0.35 * height;
+  return isInside || (isSmall && (isNear || isDotOfShortWord));
 }
 
 /**

@@ -5,7 +5,7 @@ export interface TextLine extends Box {
   text: string;
 }
 
-const SENTENCE_END = /[.!?:؟।…][\s"'’”»)]*$/u;
+export const SENTENCE_END = /[.!?:؟।…][\s"'’”»)]*$/u;
 /** Perspective changes the spacing down a page, so a line is compared with this many on each side. */
 const NEARBY_LINES = 6;
 

@@ -1,17 +1,18 @@
 import { enclose, grow, heightOf, widthOf } from '../box';
-import { clamp, quantile, weightedMedian } from '../numbers';
-import { isSolidDot, type Blob } from '../picture/blobs';
+import { clamp, quantile, weightedMean } from '../numbers';
+import { darknessOf, isSolidDot, type Blob } from '../picture/blobs';
 import { DEEPEST_SHADE, shadeOfFrame } from '../picture/ground';
 import { hasWords, type Print } from '../picture/print';
 import { flatten, toPhoto, type Sheet } from '../picture/sheet';
-import type { InkLayer, Survey } from '../picture/survey';
+import type { Layer, Survey } from '../picture/survey';
 import { chainLetters } from './chains';
+import { withoutDesk } from './desk';
 import { findLetters } from './letters';
 import { groupWithMarks, type Inked } from './marks';
 
 /** Words that follow each other on one line of the flat page, with no wide gap between them. */
 export interface Phrase extends Inked {
-  layer: InkLayer;
+  layer: Layer;
   /** How dark the ground around it is: 0 for bare paper, 1 for as dark as its ink. */
   shade: number;
 }
@@ -35,27 +36,38 @@ const SURROUNDINGS = {
   reversed: { distances: [0.2], share: 0.85 },
 };
 
-export function darknessOf(blobs: Blob[]): number {
-  return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
-}
-
-function isDottedLine(blobs: Blob[]): boolean {
+export function isDottedLine(blobs: Blob[]): boolean {
   return blobs.filter(isSolidDot).length > Math.max(4, 0.7 * blobs.length);
 }
 
 /** A letter that touches the next line would make the chain two lines high, so it adds only its width. */
-function encloseChain(blobs: Blob[]): Inked {
+export function encloseChain(blobs: Blob[]): Inked {
   const usualHeight = quantile(blobs.map(heightOf), 0.8);
   const { top, bottom } = enclose(blobs.filter((blob) => heightOf(blob) <= 1.8 * usualHeight));
   const { left, right } = enclose(blobs);
   return { left, top, right, bottom, blobs };
 }
 
-function shadeAround(chain: Inked, survey: Survey, tone: Tone, sheet: Sheet): number {
+export function joinPhrases(phrases: Phrase[]): Phrase {
+  return {
+    ...enclose(phrases),
+    blobs: phrases.flatMap((phrase) => phrase.blobs),
+    layer: phrases[0].layer,
+    shade: weightedMean(phrases.map((phrase) => [phrase.shade, widthOf(phrase)])),
+  };
+}
+
+/** Each chain with its dots and accents. */
+export function addMarks(chains: Phrase[], specks: Blob[], layer: Layer): Phrase[] {
+  const marks = specks.map((speck) => ({ ...enclose([speck]), blobs: [speck], layer, shade: 0 }));
+  return groupWithMarks(chains, marks).map((group) => ({ ...joinPhrases(group), shade: group[0].shade }));
+}
+
+export function shadeAround(chain: Inked, layer: Layer, tone: Tone, sheet: Sheet): number {
   const { distances, share } = SURROUNDINGS[tone];
   const shades = distances
     .map((distance) => grow(chain, distance * heightOf(chain)))
-    .map((frame) => shadeOfFrame(survey[tone], frame, share, ({ x, y }) => toPhoto(sheet, x, y)));
+    .map((frame) => shadeOfFrame(layer, frame, share, ({ x, y }) => toPhoto(sheet, x, y)));
   return Math.min(...shades) / darknessOf(chain.blobs);
 }
 
@@ -71,20 +83,15 @@ function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const { print } = survey.main;
   const isLetter = (blob: Blob): boolean => heightOf(blob) >= clamp(print.size / 2, 4, 8);
   const blobs = findLetters(flatten(layer.ink, sheet), print);
-  const specks = blobs.filter((blob) => !isLetter(blob)).map((blob) => encloseChain([blob]));
+  const specks = blobs.filter((blob) => !isLetter(blob));
   const chains = chainLetters(blobs.filter(isLetter))
     .filter((letters) => !isDottedLine(letters))
     .map(encloseChain)
-    .filter((chain) => shadeAround(chain, survey, tone, sheet) < deepestShadeFor(chain, print, tone))
+    .map((chain) => ({ ...chain, layer, shade: shadeAround(chain, layer, tone, sheet) }))
+    .filter((chain) => chain.shade < deepestShadeFor(chain, print, tone))
     .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, MOST_CHAINS);
-
-  return groupWithMarks(chains, specks).map((group) => ({
-    ...enclose(group),
-    blobs: group.flatMap((member) => member.blobs),
-    layer,
-    shade: shadeAround(group[0], survey, tone, sheet),
-  }));
+  return addMarks(withoutDesk(chains, survey, sheet), specks, layer);
 }
 
 /** Groups the page's ink into phrases, and leaves out what is plainly not writing. */

@@ -30,9 +30,12 @@ function comesBefore(a: Block, b: Block, blocks: Block[]): boolean {
   return a.left < b.left && (a.top < b.top || leadsUpTo(a, b, blocks));
 }
 
-/** For a page that is read from left to right. Mirror the lines of any other. */
-export function inReadingOrder<Line extends Box>(lines: Line[]): Line[] {
-  const blocks = stackIntoBlocks(lines);
+/**
+ * For a page that is read from left to right. Mirror the lines of any other.
+ * Like a heading, each of the `rules` starts the columns under it afresh.
+ */
+export function inReadingOrder<Line extends Box>(lines: Line[], rules: Box[] = []): Line[] {
+  const blocks = [...stackIntoBlocks(lines, rules), ...rules.map((rule) => ({ ...rule, lines: [] }))];
   const seen = new Set<Box>();
   const ordered: Line[] = [];
   function place(block: Block<Line>): void {

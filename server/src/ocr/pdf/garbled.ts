@@ -2,7 +2,7 @@ import type { OcrLanguage } from '@dogear/contract';
 
 import { grow, intersect } from '../box';
 import type { TextLine } from '../layout/paragraphs';
-import { best } from '../numbers';
+import { best, shareOf } from '../numbers';
 import { readPicture } from '../readPicture';
 import { renderPage, WHOLE_PAGE, type PdfPage } from './pdfPage';
 
@@ -24,10 +24,6 @@ const SURE_READING = 0.8;
 
 function wordsOf(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{M}\p{N}\p{Co}\ufffd]+/gu) ?? [];
-}
-
-function shareOf(items: string[], test: (item: string) => boolean): number {
-  return items.filter(test).length / Math.max(1, items.length);
 }
 
 /** Eight letters make up most of any text in our Latin languages, and many Arabic words start with the article. */

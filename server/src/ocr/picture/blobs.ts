@@ -1,4 +1,5 @@
 import { heightOf, widthOf, type Box } from '../box';
+import { weightedMedian } from '../numbers';
 import type { GreyImage } from './greyImage';
 
 /** Ink that hangs together: a letter, a dot, a joined-up word or a speck. */
@@ -46,10 +47,15 @@ function queueStretches(pixels: Uint8Array, from: number, to: number, waiting: n
 }
 
 export function findBlobs({ width, height, pixels }: GreyImage): Blob[] {
-  const remaining = pixels.slice();
+  // Most of a page is empty, and is passed over four pixels at a time.
+  const fours = new Int32Array(Math.ceil(pixels.length / 4));
+  const remaining = { width, height, pixels: new Uint8Array(fours.buffer) };
+  remaining.pixels.set(pixels);
   const blobs: Blob[] = [];
-  for (let index = 0; index < remaining.length; index++) {
-    if (remaining[index] > 0) blobs.push(takeBlob({ width, height, pixels: remaining }, index));
+  for (let four = 0; four < fours.length; four++) {
+    for (let index = 4 * four; fours[four] !== 0; index++) {
+      if (remaining.pixels[index] > 0) blobs.push(takeBlob(remaining, index));
+    }
   }
   return blobs.filter((blob) => blob.area >= SMALLEST_AREA);
 }
@@ -58,4 +64,8 @@ export function isSolidDot(blob: Blob): boolean {
   const longer = Math.max(widthOf(blob), heightOf(blob));
   // The pixel grid can make a round dot one pixel longer than it is wide.
   return blob.area > 0.66 * Math.max(widthOf(blob) * heightOf(blob), longer * (longer - 1));
+}
+
+export function darknessOf(blobs: Blob[]): number {
+  return weightedMedian(blobs.map((blob) => [blob.darkness, blob.area]));
 }

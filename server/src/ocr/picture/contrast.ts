@@ -1,6 +1,5 @@
-import { clamp } from '../numbers';
 import { createImage, levelAt, type GreyImage } from './greyImage';
-import { spread } from './ink';
+import { spread } from './spread';
 
 const DARKEST_SHARE = 0.02;
 /** From this far between ink and paper, a pixel is white. That hides grain, and print from the other side. */
@@ -36,15 +35,15 @@ export function stretchContrast(strip: GreyImage): GreyImage {
   const darkestInk = levelAt(strip, DARKEST_SHARE);
   const fullContrast = 255 - darkestInk;
 
-  const stretched = createImage(width, height);
+  const stretched = new Uint8ClampedArray(pixels.length);
   for (let x = 0; x < width; x++) {
     const contrast = (grounds[x] - inks[x]) / fullContrast;
     const black = contrast > FAINTEST_WORD && contrast < PALE_WORD ? inks[x] : darkestInk;
     const white = 255 - grounds[x] > FAINTEST_HIGHLIGHT * fullContrast ? grounds[x] : 255;
     const gain = 255 / Math.max(1, WHITE_POINT * (white - black));
     for (let index = x; index < pixels.length; index += width) {
-      stretched.pixels[index] = clamp((pixels[index] - black) * gain, 0, 255);
+      stretched[index] = (pixels[index] - black) * gain;
     }
   }
-  return stretched;
+  return { width, height, pixels: new Uint8Array(stretched.buffer) };
 }

@@ -20,8 +20,9 @@ export interface Direction {
 }
 
 /** A round area of the photo, with its ink measured from the centre. */
-interface Patch extends Point {
-  ink: Point[];
+export interface Patch extends Point {
+  inkX: number[];
+  inkY: number[];
 }
 
 const DEGREE = Math.PI / 180;
@@ -58,17 +59,19 @@ function sampleInk({ width, pixels }: GreyImage, print: Print): Point[] {
 }
 
 /** Overlapping patches, one radius apart. Their ink is in radii. */
-function cutIntoPatches(samples: Point[], radius: number): Patch[] {
+export function cutIntoPatches({ ink, print }: InkLayer): Patch[] {
+  const radius = PATCH_RADIUS * print.size;
   const patches = new Map<number, Patch>();
-  for (const sample of samples) {
+  for (const sample of sampleInk(ink, print)) {
     const x = sample.x / radius;
     const y = sample.y / radius;
     for (let row = Math.floor(y); row <= y + 1; row++) {
       for (let column = Math.floor(x); column <= x + 1; column++) {
         if ((x - column) ** 2 + (y - row) ** 2 >= 1) continue;
         const key = row * 0x10000 + column;
-        const patch = patches.get(key) ?? { x: column * radius, y: row * radius, ink: [] };
-        patch.ink.push({ x: x - column, y: y - row });
+        const patch = patches.get(key) ?? { x: column * radius, y: row * radius, inkX: [], inkY: [] };
+        patch.inkX.push(x - column);
+        patch.inkY.push(y - row);
         patches.set(key, patch);
       }
     }
@@ -79,12 +82,12 @@ function cutIntoPatches(samples: Point[], radius: number): Patch[] {
 const histogram = new Histogram(2 * PATCH_RADIUS * BINS_PER_LETTER);
 
 /** Seen along its lines, ink piles up in a few bins. Seen from any other angle, it spreads evenly. */
-function piling({ ink }: Patch, angle: number): number {
+function piling({ inkX, inkY }: Patch, angle: number): number {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   histogram.clear();
-  for (const { x, y } of ink) histogram.add(y * cos - x * sin, 1);
-  return histogram.sharpness() / ink.length;
+  for (let index = 0; index < inkX.length; index++) histogram.add(inkY[index] * cos - inkX[index] * sin, 1);
+  return histogram.sharpness() / inkX.length;
 }
 
 function measureTilt(patch: Patch, mainAngle: number, radius: number): Tilt {
@@ -92,10 +95,10 @@ function measureTilt(patch: Patch, mainAngle: number, radius: number): Tilt {
   const peak = Math.max(...scores);
   const clarity = Math.min(FULL_CLARITY, peak / median(scores) - 1);
   return {
-    x: patch.x + (radius * sum(patch.ink.map(({ x }) => x))) / patch.ink.length,
-    y: patch.y + (radius * sum(patch.ink.map(({ y }) => y))) / patch.ink.length,
+    x: patch.x + (radius * sum(patch.inkX)) / patch.inkX.length,
+    y: patch.y + (radius * sum(patch.inkY)) / patch.inkY.length,
     slope: Math.tan(TILT_ANGLES[scores.indexOf(peak)]),
-    weight: (clarity * patch.ink.length) ** 2,
+    weight: (clarity * patch.inkX.length) ** 2,
   };
 }
 
@@ -107,17 +110,16 @@ function agreesWithNeighbours(tilt: Tilt, tilts: Tilt[], reach: number): boolean
 }
 
 /** The angle of most of the page's lines, in any script. */
-export function findMainAngle({ ink, print }: InkLayer): number {
-  const patches = cutIntoPatches(sampleInk(ink, print), PATCH_RADIUS * print.size);
+export function findMainAngle(patches: Patch[]): number {
   const voters = patches.filter((_, index) => index % Math.ceil(patches.length / MOST_VOTERS) === 0);
   return best(MAIN_ANGLES, (angle) => sum(voters.map((patch) => piling(patch, angle))));
 }
 
 /** How the lines stray from `angle` from spot to spot, as they do in perspective and on a curved page. */
-export function findDirection({ ink, print }: InkLayer, angle: number): Direction {
+export function findDirection(patches: Patch[], print: Print, angle: number): Direction {
   const spacing = PATCH_RADIUS * print.size;
-  const tilts = cutIntoPatches(sampleInk(ink, print), spacing)
-    .filter((patch) => patch.ink.length >= FEWEST_SAMPLES)
+  const tilts = patches
+    .filter((patch) => patch.inkX.length >= FEWEST_SAMPLES)
     .map((patch) => measureTilt(patch, angle, spacing))
     .filter((tilt) => tilt.weight >= LEAST_WEIGHT);
   return { angle, spacing, tilts: tilts.filter((tilt) => agreesWithNeighbours(tilt, tilts, 1.5 * spacing)) };

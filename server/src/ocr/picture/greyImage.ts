@@ -33,6 +33,22 @@ export function invert({ width, height, pixels }: GreyImage): GreyImage {
   return inverted;
 }
 
+/** Each pixel is the mean of four, which also halves the grain. */
+export function halve({ width, height, pixels }: GreyImage): GreyImage {
+  const half = createImage(Math.ceil(width / 2), Math.ceil(height / 2));
+  let index = 0;
+  for (let y = 0; y < height; y += 2) {
+    const upper = y * width;
+    const lower = Math.min(y + 1, height - 1) * width;
+    for (let x = 0; x < width; x += 2) {
+      const next = Math.min(x + 1, width - 1);
+      half.pixels[index++] =
+        (pixels[upper + x] + pixels[upper + next] + pixels[lower + x] + pixels[lower + next] + 1) >> 2;
+    }
+  }
+  return half;
+}
+
 /** The value between pixels, where (0, 0) is the image's corner. Beyond an edge, the edge continues. */
 export function valueAt({ width, height, pixels }: GreyImage, x: number, y: number): number {
   const column = Math.min(width - 1, Math.max(0, x - 0.5));

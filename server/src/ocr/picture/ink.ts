@@ -1,8 +1,9 @@
 import type { Box, Point } from '../box';
-import { createImage, levelAt, valueAt, type GreyImage } from './greyImage';
+import { halve, levelAt, valueAt, type GreyImage } from './greyImage';
+import { spread } from './spread';
 
 /** Lighting changes slowly, so it is measured in square cells of this many pixels a side. */
-const CELL = 4;
+export const CELL = 4;
 /** In cells. Dark shapes up to twice this thick are ink, and thicker ones are shadow or desk. */
 const STROKE_RADIUS = 6;
 /** In cells. A pixel is compared with the darkest ink this near. */
@@ -13,48 +14,21 @@ const HALO = 0.45;
 const FAINTEST_INK = 26;
 /** Against the photo's bright parts. Contrast on a darker ground counts for less, since that is mostly the desk. */
 const DARKEST_PAPER = 0.6;
+/** Out of 255. A white page's negative is nearly black, and against that its grain would count as bold ink. */
+const DARKEST_NEGATIVE = 110;
 
-function averageCells({ width, height, pixels }: GreyImage): GreyImage {
-  const cells = createImage(Math.ceil(width / CELL), Math.ceil(height / CELL));
-  for (let row = 0; row < cells.height; row++) {
-    for (let column = 0; column < cells.width; column++) {
-      const right = Math.min(width, (column + 1) * CELL);
-      const bottom = Math.min(height, (row + 1) * CELL);
-      let total = 0;
-      for (let y = row * CELL; y < bottom; y++) {
-        for (let x = column * CELL; x < right; x++) total += pixels[y * width + x];
-      }
-      cells.pixels[row * cells.width + column] = total / ((right - column * CELL) * (bottom - row * CELL));
-    }
-  }
-  return cells;
-}
-
-/** The result is transposed, so that a second call does the columns and turns it back. */
-function spreadAlongRows({ width, height, pixels }: GreyImage, radius: number, sign: 1 | -1): GreyImage {
-  const result = createImage(height, width);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const last = y * width + Math.min(width - 1, x + radius);
-      let extreme = -255;
-      for (let index = y * width + Math.max(0, x - radius); index <= last; index++) {
-        extreme = Math.max(extreme, sign * pixels[index]);
-      }
-      result.pixels[x * height + y] = sign * extreme;
-    }
-  }
-  return result;
-}
-
-/** Gives each pixel the highest or the lowest value within `radius` of it. */
-export function spread(image: GreyImage, radius: number, value: 'highest' | 'lowest'): GreyImage {
-  const sign = value === 'highest' ? 1 : -1;
-  return spreadAlongRows(spreadAlongRows(image, radius, sign), radius, sign);
+export function averageCells(photo: GreyImage): GreyImage {
+  return halve(halve(photo));
 }
 
 /** The page without its writing, one pixel a cell. A morphological closing keeps the edges of shadows sharp. */
-export function estimatePaper(photo: GreyImage): GreyImage {
-  return spread(spread(averageCells(photo), STROKE_RADIUS, 'highest'), STROKE_RADIUS + 1, 'lowest');
+export function estimatePaper(cells: GreyImage, strokeRadius = STROKE_RADIUS): GreyImage {
+  return spread(spread(cells, strokeRadius, 'highest'), strokeRadius + 1, 'lowest');
+}
+
+/** The brightness of the paper where it is well lit. */
+export function brightPaperOf(paper: GreyImage): number {
+  return levelAt(paper, 0.95);
 }
 
 /** The brightness of the paper at a point of the photo. It is never 0, so it can be divided by. */
@@ -62,36 +36,50 @@ export function paperAt(paper: GreyImage, { x, y }: Point): number {
   return 1 + valueAt(paper, x / CELL, y / CELL);
 }
 
-/** How much darker than the paper each pixel of ink is. Everything else is 0. */
-export function findInk({ width, height, pixels }: GreyImage, paper: GreyImage): GreyImage {
-  const ink = createImage(width, height);
-  const darkestPaper = 1 + DARKEST_PAPER * levelAt(paper, 0.95);
-  const darkestInCell = createImage(paper.width, paper.height);
+/** How much darker than the paper each pixel of ink is. Everything else is 0. The photo may have been halved. */
+export function findInk(
+  { width, height, pixels }: GreyImage,
+  { paper, isLight }: { paper: GreyImage; isLight: boolean },
+  faintest = FAINTEST_INK,
+): GreyImage {
+  const ink = new Uint8Array(pixels.length);
+  const darkestPaper = Math.max(1 + DARKEST_PAPER * brightPaperOf(paper), isLight ? DARKEST_NEGATIVE : 0);
+  const gainOn = Float64Array.from({ length: 256 }, (_, white) => 255 / Math.max(white, darkestPaper));
+  const palestInkOn = Int16Array.from(gainOn, (gain, white) => Math.floor(white - faintest / gain));
+  const halvings = Math.round(Math.log2(Math.max(width / paper.width, height / paper.height)));
+  const whites = paper.pixels;
+  const darkestInCell = new Uint8Array(whites.length);
   for (let y = 0; y < height; y++) {
-    const firstCell = Math.floor(y / CELL) * paper.width;
-    for (let x = 0; x < width; x++) {
-      const cell = firstCell + Math.floor(x / CELL);
-      const white = paper.pixels[cell];
-      const darkness = (255 * (white - pixels[y * width + x])) / Math.max(white, darkestPaper);
-      if (darkness < FAINTEST_INK) continue;
-      ink.pixels[y * width + x] = darkness;
-      if (darkness > darkestInCell.pixels[cell]) darkestInCell.pixels[cell] = darkness;
+    const firstCell = (y >> halvings) * paper.width;
+    for (let x = 0, index = y * width; x < width; x++, index++) {
+      const cell = firstCell + (x >> halvings);
+      const white = whites[cell];
+      if (pixels[index] > palestInkOn[white]) continue;
+      ink[index] = (white - pixels[index]) * gainOn[white];
+      if (ink[index] > darkestInCell[cell]) darkestInCell[cell] = ink[index];
     }
   }
-  removeHalos(ink, spread(darkestInCell, CONTRAST_RADIUS, 'highest'));
-  return ink;
+  const found = { width, height, pixels: ink };
+  removeHalos(found, spread({ ...paper, pixels: darkestInCell }, CONTRAST_RADIUS, 'highest'), halvings);
+  return found;
 }
 
 /** The blur around strokes would join letters to the lines above and below. */
-function removeHalos({ width, height, pixels }: GreyImage, darkestNearby: GreyImage): void {
+function removeHalos({ width, height, pixels }: GreyImage, darkestNearby: GreyImage, halvings: number): void {
   for (let y = 0; y < height; y++) {
-    const firstCell = Math.floor(y / CELL) * darkestNearby.width;
-    for (let x = 0; x < width; x++) {
-      const darkness = pixels[y * width + x];
-      if (darkness > 0 && darkness < HALO * darkestNearby.pixels[firstCell + Math.floor(x / CELL)]) {
-        pixels[y * width + x] = 0;
-      }
+    const firstCell = (y >> halvings) * darkestNearby.width;
+    for (let x = 0, index = y * width; x < width; x++, index++) {
+      if (pixels[index] === 0) continue;
+      if (pixels[index] < HALO * darkestNearby.pixels[firstCell + (x >> halvings)]) pixels[index] = 0;
     }
+  }
+}
+
+export function wipe({ width, height, pixels }: GreyImage, box: Box): void {
+  const left = Math.max(0, Math.floor(box.left));
+  const right = Math.min(width, Math.ceil(box.right));
+  for (let y = Math.max(0, Math.floor(box.top)); y < Math.min(height, box.bottom); y++) {
+    pixels.fill(0, y * width + left, y * width + right);
   }
 }
 

@@ -12,6 +12,8 @@ export interface Print {
   letters: Blob[];
   /** How much writing there is, for comparing one ink with another. */
   amount: number;
+  /** Whether the letters are so small that many were missed. */
+  isTiny: boolean;
 }
 
 const SMALLEST_LETTER = 4;
@@ -22,6 +24,12 @@ const LONGEST_LETTER = 8;
 const THINNEST_FILL = 0.12;
 /** In pixels. A larger blob counts for no more, so that a few pictures cannot outvote the letters. */
 const FULL_WEIGHT_SIZE = 40;
+/** Out of 255. */
+const DARKEST_GRAIN = 60;
+/** Fewer tiny words are dust. */
+const FEWEST_TINY_WORDS = 5;
+/** More blobs are a texture, which would take minutes to read from close up. */
+const MOST_TINY_BLOBS = 5000;
 
 const shorterSide = (blob: Blob): number => Math.min(widthOf(blob), heightOf(blob));
 
@@ -38,8 +46,15 @@ function hasLetterShape(blob: Blob): boolean {
   );
 }
 
+/** Grain is paler, and the dots of a printed photo are round. */
+function mayBeTinyWord(blob: Blob): boolean {
+  const isOblong = Math.max(widthOf(blob), heightOf(blob)) >= 2 * shorterSide(blob);
+  return isOblong && blob.darkness > DARKEST_GRAIN;
+}
+
 export function measurePrint(ink: GreyImage, page: PhotoAndPaper): Print {
-  const shaped = findBlobs(ink)
+  const blobs = findBlobs(ink);
+  const shaped = blobs
     .filter(hasLetterShape)
     .filter(
       (blob) => shadeOfFrame(page, grow(blob, 0.6 * shorterSide(blob)), 0.55) < DEEPEST_SHADE * blob.darkness,
@@ -49,7 +64,11 @@ export function measurePrint(ink: GreyImage, page: PhotoAndPaper): Print {
   const letters = shaped.filter(
     (blob) => blob.darkness > 0.6 * darkness && shorterSide(blob) > size / 3 && shorterSide(blob) < 4 * size,
   );
-  return { size, darkness, letters, amount: sum(letters.map(weigh)) };
+  const isTiny =
+    size < 1.5 * SMALLEST_LETTER &&
+    blobs.length <= MOST_TINY_BLOBS &&
+    blobs.filter(mayBeTinyWord).length >= FEWEST_TINY_WORDS;
+  return { size, darkness, letters, amount: sum(letters.map(weigh)), isTiny };
 }
 
 export function hasWords(print: Print): boolean {

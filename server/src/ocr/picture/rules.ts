@@ -7,16 +7,18 @@ const THICKEST_RULE = 4;
 export function eraseRules({ width, height, pixels }: GreyImage, shortest: number): void {
   const reach = THICKEST_RULE * width;
   for (let y = THICKEST_RULE; y < height - THICKEST_RULE; y++) {
-    let length = 0;
-    for (let end = y * width; end < (y + 1) * width; end++) {
-      if (pixels[end] > 0) {
-        length++;
-        continue;
-      }
-      for (let index = end - length; length >= shortest && index < end; index++) {
+    const rowStart = y * width;
+    const rowEnd = rowStart + width;
+    // No line that is long enough fits between two probes.
+    for (let probe = rowStart; probe < rowEnd; probe += Math.max(1, shortest)) {
+      if (pixels[probe] === 0) continue;
+      let start = probe;
+      while (start > rowStart && pixels[start - 1] > 0) start--;
+      while (probe < rowEnd && pixels[probe] > 0) probe++;
+      if (probe - start < shortest) continue;
+      for (let index = start; index < probe; index++) {
         if (pixels[index - reach] === 0 && pixels[index + reach] === 0) pixels[index] = 0;
       }
-      length = 0;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { enclosePoints, rotate, widthOf, type Point } from '../box';
+import { enclosePoints, rotate, widthOf, type Box, type Point } from '../box';
 import { best, steps, weightedMean } from '../numbers';
 import type { Direction, Tilt } from './direction';
 import { createImage, type GreyImage } from './greyImage';
@@ -67,19 +67,48 @@ export function toPhoto({ grid }: Sheet, x: number, y: number): Point {
   return between(upper, lower, y / GRID_STEP - row);
 }
 
-export function flatten({ width, height, pixels }: GreyImage, sheet: Sheet): GreyImage {
-  const flat = createImage((sheet.grid[0].length - 1) * GRID_STEP, (sheet.grid.length - 1) * GRID_STEP);
+/** `shrink` is how many times smaller the image is than the photo: 1, 2 or 4. The result is as much smaller. */
+export function flatten({ width, height, pixels }: GreyImage, { grid }: Sheet, shrink = 1): GreyImage {
+  const side = GRID_STEP / shrink;
+  const flat = createImage((grid[0].length - 1) * side, (grid.length - 1) * side);
   for (let row = 0; row < flat.height; row++) {
-    for (let column = 0; column < flat.width; column += GRID_STEP) {
-      const from = toPhoto(sheet, column + 0.5, row + 0.5);
-      const to = toPhoto(sheet, column + 0.5 + GRID_STEP, row + 0.5);
-      for (let step = 0; step < GRID_STEP; step++) {
-        const x = Math.floor(from.x + ((to.x - from.x) * step) / GRID_STEP);
-        const y = Math.floor(from.y + ((to.y - from.y) * step) / GRID_STEP);
-        if (x < 0 || x >= width || y < 0 || y >= height) continue;
-        flat.pixels[row * flat.width + column + step] = pixels[y * width + x];
+    const above = grid[Math.floor(row / side)];
+    const below = grid[Math.floor(row / side) + 1];
+    const down = ((row % side) + 0.5) / side;
+    for (let column = 0; column < above.length - 1; column++) {
+      const from = between(above[column], below[column], down);
+      const to = between(above[column + 1], below[column + 1], down);
+      const stepX = (to.x - from.x) / GRID_STEP;
+      const stepY = (to.y - from.y) / GRID_STEP;
+      const start = row * flat.width + column * side;
+      let x = from.x / shrink + stepX / 2;
+      let y = from.y / shrink + stepY / 2;
+      for (let index = start; index < start + side; index++, x += stepX, y += stepY) {
+        if (x >= 0 && x < width && y >= 0 && y < height)
+          flat.pixels[index] = pixels[(y | 0) * width + (x | 0)];
       }
     }
   }
   return flat;
+}
+
+export interface TurnedSheet extends Sheet {
+  /** Where a box of the original sheet lies on this one. */
+  turn(box: Box): Box;
+  turnBack(box: Box): Box;
+}
+
+/** A quarter turn clockwise, so that what ran up the page runs to the right. */
+export function turnSheet({ grid }: Sheet): TurnedSheet {
+  const height = (grid.length - 1) * GRID_STEP;
+  return {
+    grid: grid[0].map((_, column) => grid.map((row) => row[column]).reverse()),
+    turn: (box) => ({ left: height - box.bottom, top: box.left, right: height - box.top, bottom: box.right }),
+    turnBack: (box) => ({
+      left: box.top,
+      top: height - box.right,
+      right: box.bottom,
+      bottom: height - box.left,
+    }),
+  };
 }

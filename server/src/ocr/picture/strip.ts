@@ -3,7 +3,7 @@ import { stretchContrast } from './contrast';
 import { createImage, valueAt, type GreyImage } from './greyImage';
 import { paperAt } from './ink';
 import { toPhoto, type Sheet } from './sheet';
-import type { InkLayer, Survey } from './survey';
+import type { Layer, Survey } from './survey';
 
 // In the strip's pixels.
 const STRIP_HEIGHT = 48;
@@ -30,7 +30,7 @@ function trimToInk(strip: GreyImage): GreyImage {
 /** The line at `box` on the sheet: straight, evenly lit, and dark on white. */
 export function cutStrip(
   { picture, scale }: Survey,
-  { paper, isLight }: InkLayer,
+  { paper, isLight }: Layer,
   sheet: Sheet,
   box: Box,
 ): GreyImage {
@@ -57,6 +57,13 @@ export function turnOver(strip: GreyImage): GreyImage {
   return { ...strip, pixels: strip.pixels.toReversed() };
 }
 
+/** As seen from the back of the paper. */
+export function mirrorStrip({ width, height, pixels }: GreyImage): GreyImage {
+  const mirrored = pixels.slice();
+  for (let row = 0; row < height; row++) mirrored.subarray(row * width, (row + 1) * width).reverse();
+  return { width, height, pixels: mirrored };
+}
+
 /** The writing between two columns of a strip, with its margins. */
 export function sliceStrip({ width, height, pixels }: GreyImage, from: number, to: number): GreyImage {
   const left = Math.max(0, from - MARGIN_BESIDE);
@@ -66,4 +73,11 @@ export function sliceStrip({ width, height, pixels }: GreyImage, from: number, t
     slice.pixels.set(pixels.subarray(row * width + left, row * width + right), row * slice.width);
   }
   return slice;
+}
+
+/** Adds white rows above and below. Tesseract scales every strip to one height, so the writing gets smaller. */
+export function padStrip({ width, height, pixels }: GreyImage, rows: number): GreyImage {
+  const padded = createImage(width, height + 2 * rows);
+  padded.pixels.fill(255).set(pixels, rows * width);
+  return padded;
 }

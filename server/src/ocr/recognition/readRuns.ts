@@ -1,13 +1,13 @@
 import type { OcrLanguage } from '@dogear/contract';
 
-import type { Run } from '../findWriting';
 import type { GreyImage } from '../picture/greyImage';
+import type { Run } from '../run';
 import { guessLanguage, isLatin } from './languages';
 import { splitLineStart } from './lineStart';
 import { mayBeWord, type ReadRun } from './noise';
 import { secondOpinion } from './secondOpinion';
 import { mendSlips } from './slips';
-import { confidenceOf, recogniseAll, textOf, type Word } from './tesseract';
+import { confidenceOf, recognise, recogniseAll, textOf, type Word } from './tesseract';
 
 const SAMPLE_STRIPS = 4;
 /** A guess from a few words can be wrong. It is dropped when its model reads this much worse. */
@@ -30,6 +30,22 @@ async function readSample(
     : second;
 }
 
+function toReadRun(run: Run, prefix: string, words: Word[], language: OcrLanguage): ReadRun {
+  return { ...run, text: prefix + mendSlips(textOf(words), language), confidence: confidenceOf(words) };
+}
+
+/** Reads one more run of a page whose language is known. */
+export async function readRun(run: Run, language: OcrLanguage): Promise<ReadRun> {
+  const { prefix, rest } = splitLineStart(run.strip, language === 'ar');
+  const words = await recognise(rest, language);
+  return toReadRun(
+    run,
+    prefix,
+    mayBeWord(run) ? await secondOpinion(rest, words, language) : words,
+    language,
+  );
+}
+
 /** Reads upright runs that are mostly in the script of `assumed`, and names their language. */
 export async function readRuns(
   runs: Run[],
@@ -46,7 +62,7 @@ export async function readRuns(
     const { prefix, rest: strip } = splits[index];
     const words =
       isLegible && mayBeWord(run) ? await secondOpinion(strip, lines[index], language) : lines[index];
-    read.push({ ...run, text: prefix + mendSlips(textOf(words), language), confidence: confidenceOf(words) });
+    read.push(toReadRun(run, prefix, words, language));
   }
   return { language, read };
 }

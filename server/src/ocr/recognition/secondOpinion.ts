@@ -1,6 +1,7 @@
 import type { OcrLanguage } from '@dogear/contract';
 
 import { fromSharp, toSharp, type GreyImage } from '../picture/greyImage';
+import { padStrip } from '../picture/strip';
 import { guessLanguage, isLatin, oneLanguagePerScript } from './languages';
 import { withLatinTerms } from './latinTerms';
 import { isDoubtfulSum, termByTerm } from './sums';
@@ -9,12 +10,19 @@ import { confidenceOf, recognise, textOf, type Word } from './tesseract';
 // Confidences.
 const DOUBTFUL = 0.7;
 const SURE = 0.8;
+const CERTAIN = 0.9;
 /** What another script must win by. */
 const CLEAR_LEAD = 0.2;
 
 const WIDENING = 1.25;
+/** In strip heights. */
+const LONGEST_SHORT_WORD = 3.5;
+/** In pixels, above and below a strip. */
+const HEADROOM = 10;
 
 const MORE_THAN_A_SIGN = /[\p{L}\p{M}\d]{2}/u;
+/** The Arabic and Hindi models make our digits of a short Latin word, and are sure of them. */
+const OWN_SCRIPT = /[\p{Script=Arabic}\p{Script=Devanagari}]{2}/u;
 const ARABIC_OR_HINDI_WORD = /[\p{Lo}\p{M}]{3}/u;
 
 const isSurelyNotLatin = (word: Word): boolean =>
@@ -24,7 +32,7 @@ async function inBestScript(strip: GreyImage, words: Word[], languages: OcrLangu
   for (const language of languages) {
     const other = await recognise(strip, language);
     const isBetter = confidenceOf(other) > Math.max(DOUBTFUL, confidenceOf(words) + CLEAR_LEAD);
-    if (isBetter && MORE_THAN_A_SIGN.test(textOf(other))) return other;
+    if (isBetter && (isLatin(language) ? MORE_THAN_A_SIGN : OWN_SCRIPT).test(textOf(other))) return other;
   }
   return words;
 }
@@ -46,12 +54,20 @@ async function widened(strip: GreyImage, words: Word[]): Promise<Word[]> {
   return confidenceOf(other) > confidenceOf(words) ? other : words;
 }
 
-/** Reads again what came out badly on a legible page: as a sum, in another language, or wider. */
+/** A short word without tall or deep letters fills its strip, and then passes for capitals or digits. */
+async function withHeadroom(strip: GreyImage, words: Word[], language: OcrLanguage): Promise<Word[]> {
+  if (strip.width > LONGEST_SHORT_WORD * strip.height || confidenceOf(words) >= CERTAIN) return words;
+  const other = await recognise(padStrip(strip, HEADROOM), language);
+  return confidenceOf(other) > confidenceOf(words) ? other : words;
+}
+
+/** Reads again what came out badly on a legible page: smaller, as a sum, in another language, or wider. */
 export async function secondOpinion(
   strip: GreyImage,
-  words: Word[],
+  firstReading: Word[],
   pageLanguage: OcrLanguage,
 ): Promise<Word[]> {
+  const words = await withHeadroom(strip, firstReading, pageLanguage);
   if (isLatin(pageLanguage) && isDoubtfulSum(words)) return termByTerm(strip, words, pageLanguage);
   if (confidenceOf(words) < DOUBTFUL && !words.some(isSurelyNotLatin)) {
     const foreign = await inBestScript(strip, words, oneLanguagePerScript(pageLanguage).slice(1));

@@ -15,3 +15,7 @@ test('a closing quotation mark that closes nothing is an Arabic comma', () => {
 test('Arabic quotation marks that pair up stay', () => {
   expect(mendSlips('«النهر» البحر', 'ar')).toBe('«النهر» البحر');
 });
+
+test('a lone letter that is read in both cases is one capital', () => {
+  expect(mendSlips('Cc', 'en')).toBe('C');
+});

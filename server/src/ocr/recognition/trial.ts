@@ -23,6 +23,8 @@ const CONVINCING = 0.8;
 /** What a less likely way of reading must win by, so that chance does not turn handwriting upside down. */
 export const CLEAR_LEAD = 0.1;
 
+export const firstWords = (strip: GreyImage): GreyImage => sliceStrip(strip, 0, TRIAL_WIDTH);
+
 /** Any blot passes for a letter, so a reading of only a few letters counts for less. */
 function weigh(lines: Word[][]): number {
   const lettersPerLine = textOf(lines.flat()).length / Math.max(1, lines.length);
@@ -31,7 +33,7 @@ function weigh(lines: Word[][]): number {
 
 /** Reads a few words in each script and either way up, the likeliest first, until one reading convinces. */
 export async function tryScripts(strips: GreyImage[], hint: OcrLanguage): Promise<Trial> {
-  const samples = strips.slice(0, TRIAL_STRIPS).map((strip) => sliceStrip(strip, 0, TRIAL_WIDTH));
+  const samples = strips.slice(0, TRIAL_STRIPS).map(firstWords);
   let winner = { language: hint, isUpsideDown: false, confidence: CHANCE };
   for (const isUpsideDown of [false, true]) {
     for (const language of oneLanguagePerScript(hint)) {
