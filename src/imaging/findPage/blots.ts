@@ -17,6 +17,8 @@ const ROW_SAMPLES = 320;
 const FIRST_ROW = 2;
 /** Print leaves a clear row this near to a band's edge, and gravel or a patterned cloth does not. */
 const MAX_WAY_TO_CLEAR_ROW = 7;
+/** Room for a shadow, and for the margin at each end of a band. */
+const MAX_RUNS_IN_CLEAR_ROW = 3;
 const MAX_WAY_TO_NEXT_BLOT = 40;
 
 /** These two are in levels of green. */
@@ -42,8 +44,7 @@ export function findBlotsBeyond(scene: Scene, corners: Quad): Blot[] {
     if (!isInFrame(scene, between(...ends, 0.5), 0)) break;
     const runs = findRuns(readRow(scene.detail, ends), ground);
     if (runs.some((run) => widthOf(run) > MAX_LETTER_WIDTH)) break;
-    // One run may be a shadow or a thumb.
-    hasClearRow ||= runs.length <= 1;
+    hasClearRow ||= runs.length <= MAX_RUNS_IN_CLEAR_ROW;
     if (!hasClearRow && row >= MAX_WAY_TO_CLEAR_ROW) break;
 
     for (const run of runs) {

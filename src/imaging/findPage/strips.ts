@@ -24,6 +24,7 @@ type Flank = { neighbour: Side; hasEdge: boolean };
 /** What lies between a side of the outline and a border further out. */
 export type Strip = {
   border: Side;
+  /** At its narrower end, or at its wider one where the frame cuts it at a slant. */
   width: number;
   /** Those of the two that are in the photo. */
   flanks: Flank[];

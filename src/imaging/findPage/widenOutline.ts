@@ -36,11 +36,14 @@ function widenFirstSide(
   hasMoved: (side: Side) => boolean,
 ): Side | null {
   const strips = listStrips(scene, borders, sides);
-  const bands = strips.filter((strip) => isBand(scene, sides[0], strip));
+  const printed = strips.filter(
+    (strip) => (isBand(strip) || strip.endsInPaper) && !mayBeFacingPage(scene, sides[0], strip),
+  );
+  // A row of letters also makes a border, so the furthest one is taken.
   const onPage =
-    bands.findLast(({ border }) => border.kind === 'rim') ??
-    bands[0] ??
-    strips.find((strip) => strip.endsInPaper || continuesMargin(strip, hasMoved));
+    printed.findLast(({ border }) => border.kind === 'rim') ??
+    printed[0] ??
+    strips.find((strip) => continuesMargin(strip, hasMoved));
   if (onPage) return onPage.border;
 
   const corners = cornersOf(sides);
@@ -52,11 +55,14 @@ function widenFirstSide(
 }
 
 /** The page's edges carry on along a band or a picture that is printed right up to them. */
-function isBand(scene: Scene, side: Side, { border, flanks }: Strip): boolean {
-  if (flanks.length === 0 || !flanks.every(({ hasEdge }) => hasEdge)) return false;
-  // They also carry on along the part of a facing page that a photo of a book takes in.
-  const runsOutOfPhoto = border.kind === 'frame' || flanks.length === 1;
-  return !(runsOutOfPhoto && writingRunsTowards(scene, side));
+function isBand({ flanks }: Strip): boolean {
+  return flanks.length > 0 && flanks.every(({ hasEdge }) => hasEdge);
+}
+
+/** Beyond a book's gutter the edges carry on too, and the paper comes back, until the photo ends. */
+function mayBeFacingPage(scene: Scene, side: Side, { border, flanks }: Strip): boolean {
+  const runsOutOfPhoto = border.kind === 'frame' || flanks.length < 2;
+  return runsOutOfPhoto && writingRunsTowards(scene, side);
 }
 
 /** Once one side of a printed box has moved out to the page's rim, that rim leads on to the next. */
