@@ -13,7 +13,7 @@ export type PickedPhotos = { documentId: string | null; photos: PickedFile[] };
 const DESTINATION_KEY = 'photoDestination';
 
 const REFUSED_MESSAGE =
-  'Dogear couldn’t get your photos. Check that it may use them in your phone’s settings, then try again.';
+  'Dogear couldn’t get your photos. Allow it to see them in your phone’s settings, then try again.';
 
 /** Opens the gallery. Gives no photos when the user cancels. */
 export function pickPhotos(
