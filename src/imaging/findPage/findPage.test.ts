@@ -239,6 +239,10 @@ describe('the whole image is kept', () => {
     expect(await findIn('')).toBeNull();
   });
 
+  test('for a blank object in a corner of the photo', async () => {
+    expect(await findIn(placed(sheet(), { x: 150, y: 200, degrees: 10, scale: 1 }), '#888')).toBeNull();
+  });
+
   test('for a dark object on a white desk', async () => {
     expect(await findIn(placed(sheet('#222')), '#eee')).toBeNull();
   });

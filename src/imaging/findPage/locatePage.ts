@@ -7,7 +7,7 @@ import { trimFacingPage } from './facingPage';
 import { joinEdges } from './joinEdges';
 import { cornersOf, startingAt, type Line, type Side } from './lines';
 import { refineSides } from './refineSides';
-import { readScene, type Scene } from './scene';
+import { readScene, SOME_WRITING, type Scene } from './scene';
 import type { SmallCopies } from './smallCopies';
 import { squareOpenSides } from './squareOpenSides';
 import { widenOutline } from './widenOutline';
@@ -29,7 +29,7 @@ export function locatePage(copies: SmallCopies): Quad | null {
   if (!widened) return null;
 
   const sides = refineSides(scene, widened);
-  if (fillsFrame(scene, sides)) return null;
+  if (fillsFrame(scene, sides) || isStrayObject(scene, sides)) return null;
 
   const corners = cornersOf(fromTop(squareOpenSides(scene, sides)));
   return scaleQuad(corners, { width: 1 / scene.width, height: 1 / scene.height });
@@ -60,6 +60,17 @@ function fillsFrame({ width, height }: Size, sides: Line[]): boolean {
   const [a, b, c, d] = cornersOf(sides);
   const area = ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
   return area > MAX_PAGE_SHARE * width * height;
+}
+
+/** Without writing, only what the camera points at is taken for a sheet. */
+function isStrayObject({ width, height, amountOfWriting }: Scene, sides: Line[]): boolean {
+  const corners = cornersOf(sides);
+  const missesMiddleThird = (shares: number[]): boolean =>
+    Math.max(...shares) < 1 / 3 || Math.min(...shares) > 2 / 3;
+  return (
+    amountOfWriting < SOME_WRITING &&
+    [corners.map(({ x }) => x / width), corners.map(({ y }) => y / height)].some(missesMiddleThird)
+  );
 }
 
 /** Starts with the side that runs most nearly left to right, so straightening turns the page the least. */
