@@ -252,6 +252,13 @@ describe('what cannot be read', () => {
     expect(await textOf(image)).toBe([PROSE[0], UNREADABLE_MARK, PROSE[2]].join('\n'));
   });
 
+  test('blurred lines in a shadow are marked', async () => {
+    const shaded = await redraw(await printProse(), (x, y, at) => at(x, y) * (y < 400 ? 0.55 : 1));
+    const image = await sharp(shaded).blur(4).toBuffer();
+
+    expect(await textOf(image)).toBe(PROSE.map(() => UNREADABLE_MARK).join('\n'));
+  });
+
   test('a page that is out of focus has low confidence', async () => {
     const image = await sharp(await printProse())
       .blur(5)

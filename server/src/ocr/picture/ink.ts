@@ -26,11 +26,6 @@ export function estimatePaper(cells: GreyImage, strokeRadius = STROKE_RADIUS): G
   return spread(spread(cells, strokeRadius, 'highest'), strokeRadius + 1, 'lowest');
 }
 
-/** The brightness of the paper where it is well lit. */
-export function brightPaperOf(paper: GreyImage): number {
-  return levelAt(paper, 0.95);
-}
-
 /** The brightness of the paper at a point of the photo. It is never 0, so it can be divided by. */
 export function paperAt(paper: GreyImage, { x, y }: Point): number {
   return 1 + valueAt(paper, x / CELL, y / CELL);
@@ -43,7 +38,7 @@ export function findInk(
   faintest = FAINTEST_INK,
 ): GreyImage {
   const ink = new Uint8Array(pixels.length);
-  const darkestPaper = Math.max(1 + DARKEST_PAPER * brightPaperOf(paper), isLight ? DARKEST_NEGATIVE : 0);
+  const darkestPaper = Math.max(1 + DARKEST_PAPER * levelAt(paper, 0.95), isLight ? DARKEST_NEGATIVE : 0);
   const gainOn = Float64Array.from({ length: 256 }, (_, white) => 255 / Math.max(white, darkestPaper));
   const palestInkOn = Int16Array.from(gainOn, (gain, white) => Math.floor(white - faintest / gain));
   const halvings = Math.round(Math.log2(Math.max(width / paper.width, height / paper.height)));
