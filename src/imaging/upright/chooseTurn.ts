@@ -10,6 +10,7 @@ const ENOUGH = { ems: 400, tiles: 4 };
 const MAX_RUNS = 30_000;
 /** A chart's labels or a table's headings may run up the page, so even a caption across it outweighs them. */
 const MIN_SIDEWAYS_LEAD = 40;
+const MIN_UPSIDE_DOWN_LEAD = 10;
 
 /** Reads tiles of black ink on white until it has seen enough. The answer is 0 unless the clues are clear. */
 export function chooseTurn(tiles: Iterable<Pixels>): Rotation {
@@ -33,7 +34,9 @@ export function chooseTurn(tiles: Iterable<Pixels>): Rotation {
 }
 
 function judge(asItLies: Clues, turned: Clues): Rotation {
-  if (asItLies.longLineEms > turned.longLineEms) return looksUpright(upsideDown(asItLies)) ? 180 : 0;
+  if (asItLies.longLineEms > MIN_UPSIDE_DOWN_LEAD * turned.longLineEms) {
+    return looksUpright(upsideDown(asItLies)) ? 180 : 0;
+  }
   if (turned.longLineEms <= MIN_SIDEWAYS_LEAD * asItLies.longLineEms) return 0;
   if (looksUpright(turned)) return 90;
   return looksUpright(upsideDown(turned)) ? 270 : 0;

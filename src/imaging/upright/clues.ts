@@ -42,7 +42,7 @@ const STICKING_OUT = 0.22;
 const FAR = 0.3;
 const MIN_STEM = 0.45;
 const MAX_DOT = { width: 0.6, height: 0.45 };
-const DOTTED_RULE_REACH = 1.2;
+const RULE_REACH = 1.1;
 
 const MIN_DOT_PIXELS = 3;
 
@@ -125,17 +125,17 @@ function barOf({ inkOfRows }: Profile): number {
   return smoothed.indexOf(Math.max(...smoothed));
 }
 
-/** The small blobs over and under a piece. Three in a row are a dotted rule, which belongs to no letter. */
+/** The small blobs over and under a piece. Three in a row are a dotted or dashed rule, and no letter's. */
 function dotsNear({ letters, em }: Line, loose: Box[]): Box[] {
   const { left, top, right, bottom } = boxAround(letters);
-  const dots = loose
+  const marks = loose
     .filter((blob) => blob.bottom >= top - FAR * em && blob.top <= bottom + FAR * em)
-    .filter((blob) => widthOf(blob) <= MAX_DOT.width * em && heightOf(blob) <= MAX_DOT.height * em);
+    .filter((blob) => heightOf(blob) <= MAX_DOT.height * em);
   const areInRow = (a: Box, b: Box): boolean =>
-    a.top <= b.bottom && b.top <= a.bottom && Math.abs(a.left - b.left) <= DOTTED_RULE_REACH * em;
-  return dots
-    .filter((dot) => dot.left >= left && dot.right <= right)
-    .filter((dot) => countOf(dots, (other) => areInRow(dot, other)) < 3);
+    a.top <= b.bottom && b.top <= a.bottom && Math.max(a.left - b.right, b.left - a.right) <= RULE_REACH * em;
+  return marks
+    .filter((mark) => mark.left >= left && mark.right <= right && widthOf(mark) <= MAX_DOT.width * em)
+    .filter((dot) => countOf(marks, (mark) => areInRow(dot, mark)) < 3);
 }
 
 function countOf<Item>(items: Item[], matches: (item: Item) => boolean): number {
