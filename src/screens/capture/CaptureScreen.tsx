@@ -15,6 +15,7 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import ImportDialog from '../../components/imports/ImportDialog';
 import { useImports } from '../../components/imports/useImports';
 import type { Shutter } from '../../device/camera';
+import { countOf } from '../../lib/amounts';
 import type { RouteProps } from '../../navigation/routes';
 import { colors } from '../../styles/theme';
 import CaptureControls from './components/CaptureControls';
@@ -50,7 +51,7 @@ export default function CaptureScreen({ navigation, route }: RouteProps<'Capture
       <ScreenHeader
         isDark
         title="Scan"
-        subtitle={`${shots.length} of ${shots.length + shotsLeft} pages`}
+        subtitle={`${shots.length} of ${countOf(shots.length + shotsLeft, 'page')}`}
         leading={<IconButton icon={X} label="Close camera" tone="inverse" onPress={navigation.goBack} />}
         actions={
           <IconButton
