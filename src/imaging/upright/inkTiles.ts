@@ -22,6 +22,8 @@ const SHORT_SIDE = 1323;
 /** On a smaller page than this, the letters have run together. */
 const MIN_SHORT_SIDE = 500;
 const TILE_SIDE = 330;
+/** A sheet has about 24. A long screenshot has hundreds, and a sample of them tells as much. */
+const MAX_TILES = 48;
 
 /** Ink has less than this share of the light of its surroundings, which are a few pixels wide. */
 const INK_SHARE = 0.9;
@@ -86,7 +88,7 @@ function* inkedTiles(skia: SkiaApi, ink: SkPaint, page: Size): Generator<Pixels>
     );
   }
 
-  for (const index of scattered(columns * rows)) {
+  for (const index of scattered(columns * rows).slice(0, MAX_TILES)) {
     if (findRuns(drawTile(index, GLANCE_SCALE)).length >= MIN_GLANCE_RUNS) yield drawTile(index, 1);
   }
 }
