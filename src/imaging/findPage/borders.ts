@@ -1,4 +1,5 @@
 import type { Size } from '../../lib/geometry';
+import { ramp, sumOf } from '../../lib/numbers';
 import { scaleQuad, WHOLE_QUAD } from '../perspective';
 import type { JoinedEdge } from './joinEdges';
 import type { Spot } from './judgeSpot';
@@ -12,7 +13,6 @@ import {
   type Line,
   type Side,
 } from './lines';
-import { ramp, sumOf } from './numbers';
 import { isInFrame } from './planes';
 import { shareOfWriting, type Scene } from './scene';
 import { TALLY_STEP, tallyBetween, toTally, type Tally } from './tally';

@@ -1,7 +1,7 @@
 import type { Point } from '../../lib/geometry';
+import { sumOf } from '../../lib/numbers';
 import { judgeSpot, type Spot } from './judgeSpot';
 import { depthInside, distanceAlong, fitLine, lineThrough, type Line } from './lines';
-import { sumOf } from './numbers';
 import { pixelAt } from './planes';
 import type { Scene } from './scene';
 import { MIN_CHAIN_POINTS, traceEdges } from './traceEdges';

@@ -1,6 +1,6 @@
 import type { Point } from '../../lib/geometry';
+import { evenShares, meanOf, ramp, range, sumOf } from '../../lib/numbers';
 import { between, cornersOf, lineThrough, pointAt, startingAt, type Line, type Side } from './lines';
-import { evenShares, meanOf, ramp, range, sumOf } from './numbers';
 import { pixelAt } from './planes';
 import type { Scene } from './scene';
 

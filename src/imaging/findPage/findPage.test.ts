@@ -11,10 +11,10 @@ import {
 } from '../../../test/helpers/pagePhotos';
 import { TestPhone } from '../../../test/helpers/testPhone';
 import type { Point, Quad } from '../../lib/geometry';
+import { range } from '../../lib/numbers';
 import { scaleQuad, WHOLE_QUAD } from '../perspective';
 import { findPage } from './findPage';
 import { cosineBetween, depthInside, lineThrough } from './lines';
-import { range } from './numbers';
 
 const LETTER = sheet() + writing();
 const UNDER_PICTURE = sheet() + box(0, 0, 210, 90, '#249') + writing({ top: 110 });

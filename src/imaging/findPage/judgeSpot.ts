@@ -1,7 +1,7 @@
 import type { Point } from '../../lib/geometry';
+import { ramp } from '../../lib/numbers';
 import type { Pixels } from '../images';
 import { pointAt, type Line } from './lines';
-import { ramp } from './numbers';
 import { colorDistance, LOG_OF_LEVEL, pixelAt } from './planes';
 import { likenessToPaper, type Scene } from './scene';
 import { detailByteAt } from './smallCopies';

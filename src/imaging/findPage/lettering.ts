@@ -1,7 +1,7 @@
 import type { Quad } from '../../lib/geometry';
+import { medianOf, sumOf } from '../../lib/numbers';
 import { findBlotsBeyond, type Blot } from './blots';
 import { between } from './lines';
-import { medianOf, sumOf } from './numbers';
 import type { Scene } from './scene';
 
 /** Left out at each end of the side, where the rim may curl inwards. */

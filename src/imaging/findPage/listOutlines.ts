@@ -1,7 +1,7 @@
 import type { Point, Size } from '../../lib/geometry';
+import { range } from '../../lib/numbers';
 import type { Border } from './borders';
 import { crossing, sineBetween } from './lines';
-import { range } from './numbers';
 import { measureStretch, type Stretch } from './stretches';
 
 /** Perspective leaves a page's corners between 37° and 143°. */

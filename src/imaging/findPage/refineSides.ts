@@ -1,4 +1,5 @@
 import type { Point } from '../../lib/geometry';
+import { evenShares, meanOf, medianOf, range, sumOf } from '../../lib/numbers';
 import type { Pixels } from '../images';
 import {
   cornersOf,
@@ -11,7 +12,6 @@ import {
   type Line,
   type Side,
 } from './lines';
-import { evenShares, meanOf, medianOf, range, sumOf } from './numbers';
 import { isInFrame, LOG_OF_LEVEL } from './planes';
 import type { Color, Scene } from './scene';
 import { DETAIL_SCALE, detailByteAt } from './smallCopies';

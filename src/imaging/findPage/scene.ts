@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../lib/geometry';
+import { evenShares, meanOf, medianOf, ramp, sumOf } from '../../lib/numbers';
 import type { Pixels } from '../images';
-import { evenShares, meanOf, medianOf, ramp, sumOf } from './numbers';
 import { colorDistance, pixelAt, toPlanes, type Planes } from './planes';
 import type { SmallCopies } from './smallCopies';
 import { findWriting, type Mark } from './writing';

@@ -1,5 +1,5 @@
+import { meanOf, ramp, sumOf } from '../../lib/numbers';
 import { sineBetween } from './lines';
-import { meanOf, ramp, sumOf } from './numbers';
 import { shareOfWriting, SOME_WRITING, type Scene } from './scene';
 import { areaOf, type Stretch } from './stretches';
 

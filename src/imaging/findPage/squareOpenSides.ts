@@ -1,7 +1,7 @@
 import type { Size } from '../../lib/geometry';
+import { sumOf } from '../../lib/numbers';
 import { cornersOf, depthInside, lineThrough, reversed, startingAt, type Line, type Side } from './lines';
 import { isWithinReach } from './listOutlines';
-import { sumOf } from './numbers';
 
 /**
  * The frame cuts a tilted page at a slant, and straightening to that cut would shear the writing. So each such

@@ -1,6 +1,6 @@
+import { sumOf } from '../../lib/numbers';
 import type { Border } from './borders';
 import { crossing, depthInside, distanceAlong } from './lines';
-import { sumOf } from './numbers';
 import { tallyBetween, type Tally } from './tally';
 
 /** The part of a border between two corners. */

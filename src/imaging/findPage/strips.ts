@@ -1,4 +1,5 @@
 import type { Point } from '../../lib/geometry';
+import { evenShares } from '../../lib/numbers';
 import { distance } from '../perspective';
 import {
   between,
@@ -10,7 +11,6 @@ import {
   pointAt,
   type Side,
 } from './lines';
-import { evenShares } from './numbers';
 import { isInFrame } from './planes';
 import type { Scene } from './scene';
 import { detailByteAt } from './smallCopies';

@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../lib/geometry';
+import { ramp, sumOf } from '../../lib/numbers';
 import type { Pixels } from '../images';
-import { ramp, sumOf } from './numbers';
 import { LOG_OF_LEVEL, type Planes } from './planes';
 import { DETAIL_SCALE } from './smallCopies';
 

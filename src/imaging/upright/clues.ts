@@ -1,4 +1,4 @@
-import { sumOf } from '../findPage/numbers';
+import { sumOf } from '../../lib/numbers';
 import type { InkBlob } from './blobs';
 import { boxAround, heightOf, widthOf, type Box } from './boxes';
 import { chainLines, cutIntoPieces, isLong, slopeOf, type Line } from './lines';

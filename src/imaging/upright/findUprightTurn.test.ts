@@ -4,7 +4,7 @@ import { loadSkia } from '../../../dev/node/skia';
 import { printedBlock, PROSE, sheetOf } from '../../../test/helpers/fullPages';
 import { linesAt, PAGE, printPage, redraw } from '../../../test/helpers/printedPages';
 import { watchSkiaObjects } from '../../../test/helpers/watchSkiaObjects';
-import { range } from '../findPage/numbers';
+import { range } from '../../lib/numbers';
 import { findUprightTurn } from './findUprightTurn';
 
 /** Latin letters in the shapes of Cyrillic, where far more hang down than stand up. */

@@ -2,8 +2,8 @@ import type { SkColorFilter, SkImage, SkPaint } from '@shopify/react-native-skia
 
 import type { SkiaApi } from '../../device/drawing';
 import type { Size } from '../../lib/geometry';
+import { range } from '../../lib/numbers';
 import { withTemporaries } from '../disposal';
-import { range } from '../findPage/numbers';
 import {
   decodeImage,
   drawImage,

@@ -1,4 +1,4 @@
-import { meanOf, range } from '../findPage/numbers';
+import { meanOf, range } from '../../lib/numbers';
 import type { InkBlob } from './blobs';
 import { boxAround, heightOf, widthOf } from './boxes';
 
