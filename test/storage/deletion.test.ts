@@ -70,6 +70,17 @@ test('a PDF that is deleted while it is being read does not come back as a damag
   expect(await openAll(await phone.launch())).toEqual([]);
 });
 
+test('a deleted document leaves no pages behind from an export that was killed', async () => {
+  const { phone, document } = await exportedDocument();
+  const { files } = phone.disk;
+  await files.write(files.cacheUri('Print/pages.pdf'), new Uint8Array(1));
+  const store = await phone.launch();
+
+  await store.dispatch(deleteDocument(document.id));
+
+  expect(phone.disk.listFiles()).toEqual([]);
+});
+
 test('a deleted page leaves neither its files nor an export that shows it', async () => {
   const { phone, store, document } = await exportedDocument();
 

@@ -6,11 +6,13 @@ import { tidyLibrary } from '../documents/storage/leftovers';
 import { readLibrary } from '../documents/storage/readLibrary';
 import { restoreJobs } from '../jobs/restoreJobs';
 import { loadScan } from '../scan/loadScan';
+import { removeScanFolder } from '../scan/storedScan';
 import { loadSignatures } from '../signatures/loadSignatures';
+import { HANDOVER_FOLDERS } from './cacheFolders';
 import { connectionChanged } from './connectionSlice';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { Services } from './services';
-import type { AppStore } from './store';
+import type { AppStore, AppThunk } from './store';
 import { READ_DEADLINE } from './storedRecord';
 
 /** Launches the app's state. When a read fails or hangs, it rejects without having written anything. */
@@ -26,9 +28,18 @@ export async function openStore(services: Services): Promise<AppStore> {
     writeQueue(() => tidyLibrary(services, library)).catch(ignoreFailure);
   });
   store.dispatch(discardBackup()).catch(ignoreFailure);
+  await store.dispatch(removeAbandonedFiles());
 
   services.system.watchConnection((isOnline) => store.dispatch(connectionChanged(isOnline)));
   return store;
+}
+
+/** Work that was cut short leaves copies of pages, which would outlive their document. */
+function removeAbandonedFiles(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { files }) => {
+    if (!getState().scan) await removeScanFolder(files);
+    for (const name of HANDOVER_FOLDERS) await files.remove(files.cacheUri(name)).catch(ignoreFailure);
+  };
 }
 
 async function restoreStore(services: Services): Promise<PersistedStore> {

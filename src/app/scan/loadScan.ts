@@ -8,13 +8,14 @@ import { SCAN_FOLDER, SCAN_KEY } from './storedScan';
 /** Runs at launch, and only reads. */
 export function loadScan(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    const scan = await readRecord(services.storage, SCAN_KEY, scanSchema);
-    dispatch(scanStored(scan ?? (await scanFromFiles(services))));
+    const scan =
+      (await readRecord(services.storage, SCAN_KEY, scanSchema)) ?? (await scanFromFiles(services));
+    if (scan.shots.length > 0) dispatch(scanStored(scan));
   };
 }
 
 /** A shot has its photo until it is drawn, and its source afterwards. The earlier shots are drawn first. */
-async function scanFromFiles({ files, system }: Services): Promise<Scan | null> {
+async function scanFromFiles({ files, system }: Services): Promise<Scan> {
   const photoUris = [
     ...(await filesEndingIn(files, SCAN_FOLDER, '.source.jpg')),
     ...(await filesEndingIn(files, SCAN_FOLDER, '.photo.jpg')),
@@ -25,5 +26,5 @@ async function scanFromFiles({ files, system }: Services): Promise<Scan | null> 
     rotation: null,
     page: null,
   }));
-  return shots.length > 0 ? { documentId: system.newId(), shots } : null;
+  return { documentId: system.newId(), shots };
 }

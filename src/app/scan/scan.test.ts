@@ -78,7 +78,8 @@ test('an interrupted scan remembers the document that it was adding to', async (
 
 test('a scan that is killed just after it was saved does not add its pages twice', async () => {
   const { phone, store } = await startScan(50, 30);
-  phone.disk.intercept = ({ kind, target }) => kind === 'remove' && target === 'scan' && phone.disk.killApp();
+  await finishShots(store);
+  phone.disk.intercept = ({ target }) => target === 'scan' && phone.disk.killApp();
   await finish(store);
   phone.disk.mend();
 

@@ -1,5 +1,7 @@
 import { createNextState } from '@reduxjs/toolkit';
 
+import type { Files } from '../../device/files';
+import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { ignoreFailure } from '../../lib/errors';
 import type { AppThunk } from '../core/store';
 import { removeKeys, writeRecord } from '../core/storedRecord';
@@ -20,7 +22,7 @@ export function changeScan(recipe: (draft: Scan) => void, newFiles: string[] = [
       try {
         const next = createNextState(saved, (draft) => void recipe(draft));
         if (next.shots.length > 0) await writeRecord(storage, SCAN_KEY, next);
-        else await removeKeys(storage, [SCAN_KEY]);
+        else await writeEndedScan(storage);
         dispatch(scanStored(next.shots.length > 0 ? next : null));
       } finally {
         const used = filesOfScan(getState().scan);
@@ -35,10 +37,24 @@ export function changeScan(recipe: (draft: Scan) => void, newFiles: string[] = [
 export function discardScan(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { files, storage, writeQueue }) =>
     writeQueue(async () => {
-      await removeKeys(storage, [SCAN_KEY]);
+      await writeEndedScan(storage);
       dispatch(scanStored(null));
-      await files.remove(files.libraryUri(SCAN_FOLDER)).catch(ignoreFailure);
+      await removeScanFolder(files);
     });
+}
+
+/** Never rejects: the next launch tries again. */
+export async function removeScanFolder(files: Files): Promise<void> {
+  await files.remove(files.libraryUri(SCAN_FOLDER)).catch(ignoreFailure);
+}
+
+/**
+ * An ended scan keeps an empty record, since a launch that finds none offers back whatever is in the folder.
+ * A full phone can only remove the record.
+ */
+function writeEndedScan(storage: KeyValueStorage): Promise<void> {
+  const ended: Scan = { documentId: '', shots: [] };
+  return writeRecord(storage, SCAN_KEY, ended).catch(() => removeKeys(storage, [SCAN_KEY]));
 }
 
 function filesOfScan(scan: Scan | null): string[] {

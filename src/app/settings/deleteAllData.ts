@@ -1,23 +1,13 @@
 import { ignoreFailure } from '../../lib/errors';
 import { allDataDeleted } from '../core/allDataDeleted';
+import { CACHE_FOLDERS } from '../core/cacheFolders';
 import type { AppThunk } from '../core/store';
 import { removeKeys } from '../core/storedRecord';
-import { DOCUMENTS_FOLDER, OWN_CACHE_FOLDER } from '../documents/documentFiles';
+import { DOCUMENTS_FOLDER } from '../documents/documentFiles';
 import { isPartKey } from '../documents/storage/keys';
 import { markDisposable } from '../documents/storage/leftovers';
 import { forgetJobs } from '../jobs/forgetJobs';
 import { discardScan } from '../scan/storedScan';
-
-/** Where we and our libraries leave users' pages. The rest of the cache belongs to the system. */
-const CACHE_FOLDERS = [
-  OWN_CACHE_FOLDER,
-  'Camera',
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-  'Print',
-  'ViewShot',
-];
 
 export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
