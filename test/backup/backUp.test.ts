@@ -1,8 +1,9 @@
 import { unzipSync } from 'fflate';
 
+import { MANIFEST_NAME } from '../../src/app/backup/format';
 import { deletePage } from '../../src/app/documents/organise';
 import { headKey } from '../../src/app/documents/storage/keys';
-import { backUp, freshApp, leaveFree, restore, type RunningApp } from '../helpers/backups';
+import { backUp, editRecord, freshApp, leaveFree, restore, type RunningApp } from '../helpers/backups';
 import { addDocument } from '../helpers/testDocuments';
 
 function zipsOn({ phone }: RunningApp) {
@@ -50,6 +51,18 @@ test('a backup that lacks the same file as the library adds no copy', async () =
   const app = await libraryThatHasLostAFile();
 
   expect(await restore(app, (await backUp(app)).zip)).toMatchObject({ addedCount: 0 });
+});
+
+test('a backup that has no list of lost files is restored', async () => {
+  const app = await freshApp();
+  await addDocument(app.store);
+  const zip = editRecord(
+    (await backUp(app)).zip,
+    MANIFEST_NAME,
+    ({ documents }) => delete documents[0].lostFiles,
+  );
+
+  expect(await restore(await freshApp(), zip)).toMatchObject({ addedCount: 1 });
 });
 
 test('a page that is deleted during a backup does not spoil it', async () => {

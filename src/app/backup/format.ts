@@ -20,7 +20,7 @@ const headingSchema = z.object({
   updatedAt: z.iso.datetime(),
   pageIds: z.array(z.string()),
   /** Files that the document names and the phone has lost. One of them should not cost the user the rest. */
-  lostFiles: z.array(z.string()),
+  lostFiles: z.array(z.string()).default([]),
 });
 export type DocumentHeading = z.infer<typeof headingSchema>;
 
