@@ -19,6 +19,8 @@ describe('a refusal', () => {
   test.each([
     'I’m sorry, but I can’t assist with that.',
     "Unfortunately I'm unable to translate this document.\n\nIs there anything else?",
+    'I cannot provide a translation of this text.',
+    'I can’t fulfill your request.',
     'Désolé, je ne peux pas vous aider.',
     'Lo siento, no puedo ayudarte con eso.',
     'Dabei kann ich leider nicht helfen.',
@@ -32,11 +34,16 @@ describe('a refusal', () => {
     );
   });
 
-  test('a text that itself declines to help is translated', async () => {
-    const { client } = await connectToModel(() => completion('Sorry, I cannot help you.'));
-    const request = { text: 'Désolé, je ne peux pas vous aider.', language: 'en' };
+  test.each([
+    ['Désolé, je ne peux pas vous aider pour cela.', 'Sorry, I cannot help you with that.'],
+    ['Je ne peux pas m’empêcher de rire de cette idée.', 'I can’t help laughing at that idea.'],
+    ['Die Unterlagen fehlen mir diese Woche noch.', 'I cannot provide the papers this week.'],
+    ['I can’t help on Saturday.', 'Je ne peux pas aider samedi.'],
+    ['El sábado no te puedo echar una mano.', 'I can’t help you on Saturday.'],
+  ])('the translation of %j is not taken for one', async (text, translation) => {
+    const { client } = await connectToModel(() => completion(translation));
 
-    expect(await client.translate(request, NEVER_ABORTED)).toEqual({ text: 'Sorry, I cannot help you.' });
+    expect(await client.translate({ text, language: 'en' }, NEVER_ABORTED)).toEqual({ text: translation });
   });
 
   test('a 429 for quota offers no time to wait', async () => {
