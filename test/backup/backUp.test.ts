@@ -47,6 +47,10 @@ test('a document that has lost a file is backed up with all the others', async (
   expect(newPhone.phone.disk.listFiles()).toEqual(expect.arrayContaining(remainingFiles));
 });
 
+test('a document that has lost a file is named', async () => {
+  expect(await backUp(await libraryThatHasLostAFile())).toMatchObject({ incompleteTitles: ['Biology'] });
+});
+
 test('a backup that lacks the same file as the library adds no copy', async () => {
   const app = await libraryThatHasLostAFile();
 

@@ -17,6 +17,8 @@ type BackupContents = {
   documentCount: number;
   /** The documents that were left out. */
   damagedTitles: string[];
+  /** The documents that went in without a file, which the phone has lost. */
+  incompleteTitles: string[];
 };
 
 export type Backup = BackupContents & { uri: FileUri; byteCount: number };
@@ -59,7 +61,10 @@ function addLibrary(archive: ArchiveWriter): AppThunk<Promise<BackupContents>> {
     const settings = settingsSchema.parse(selectSettings(getState()));
     const manifest: Manifest = { version: FORMAT_VERSION, documents, signatures, settings };
     await archive.addRecord(MANIFEST_NAME, manifest);
-    return { documentCount: documents.length, damagedTitles };
+    const incompleteTitles = documents
+      .filter(({ lostFiles }) => lostFiles.length > 0)
+      .map(({ title }) => title);
+    return { documentCount: documents.length, damagedTitles, incompleteTitles };
   };
 }
 

@@ -27,3 +27,8 @@ export function titleOfFile(fileName: string): string {
 export function datedTitle(system: System, origin: 'Scan' | 'Photos'): string {
   return `${origin} ${formatMoment(system.now())}`;
 }
+
+/** Each title gets a line of its own, since an Arabic one would wrap out of order inside the sentence. */
+export function listTitlesUnder(sentence: string, titles: string[]): string {
+  return [sentence, ...titles.map((title) => `“${title}”`)].join('\n');
+}

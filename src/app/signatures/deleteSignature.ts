@@ -4,6 +4,7 @@ import type { AppThunk, RootState } from '../core/store';
 import type { DocumentCard } from '../documents/cards';
 import { removeFiles } from '../documents/documentFiles';
 import { selectCards } from '../documents/librarySlice';
+import { listTitlesUnder } from '../documents/titles';
 import { editPages } from '../editing/editPages';
 import type { Signature } from './signaturesSlice';
 import { changeSignatures } from './storedSignatures';
@@ -19,7 +20,9 @@ export function deleteSignature({ id, imageUri }: Signature): AppThunk<Promise<v
     const damaged = signed.find(({ isDamaged }) => isDamaged);
     if (damaged) {
       throw new ExplainedError(
-        `“${damaged.title}” has this signature, but is damaged. Recover or delete it first.`,
+        listTitlesUnder('A damaged document has this signature. Recover or delete it first:', [
+          damaged.title,
+        ]),
       );
     }
 

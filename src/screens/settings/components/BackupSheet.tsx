@@ -6,6 +6,7 @@ import type { Backup } from '../../../app/backup/backUpLibrary';
 import { discardBackup } from '../../../app/backup/discardBackup';
 import { useAppDispatch } from '../../../app/core/hooks';
 import { useServices } from '../../../app/core/services';
+import { listTitlesUnder } from '../../../app/documents/titles';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import type { Question } from '../../../components/common/ConfirmDialog';
@@ -17,7 +18,6 @@ import Sheet from '../../../components/common/Sheet';
 import Text from '../../../components/common/Text';
 import { countOf, formatBytes } from '../../../lib/amounts';
 import { ignoreFailure } from '../../../lib/errors';
-import { quoteTitles } from '../logic/describeRestore';
 
 const DISCARD_QUESTION: Question = {
   title: 'Discard this backup?',
@@ -75,7 +75,20 @@ export default function BackupSheet({ backup, onClose }: BackupSheetProps): Reac
         <Notice
           kind="warning"
           title="Damaged documents were left out"
-          message={`${quoteTitles(backup.damagedTitles)}. Open each one to recover its pages, then back up again.`}
+          message={listTitlesUnder(
+            'Open each one to recover its pages, then back up again.',
+            backup.damagedTitles,
+          )}
+        />
+      )}
+      {backup.incompleteTitles.length > 0 && (
+        <Notice
+          kind="warning"
+          title="This phone has lost some files"
+          message={listTitlesUnder(
+            'The rest is backed up. Check these documents’ pages:',
+            backup.incompleteTitles,
+          )}
         />
       )}
     </Sheet>

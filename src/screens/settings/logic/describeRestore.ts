@@ -1,4 +1,5 @@
 import type { RestoreReport } from '../../../app/backup/restoreBackup';
+import { listTitlesUnder } from '../../../app/documents/titles';
 import type { Report } from '../../../components/imports/importReport';
 import { countOf } from '../../../lib/amounts';
 
@@ -9,17 +10,13 @@ export function describeRestore(report: RestoreReport): Report {
     copyCount > 0 &&
       `This phone has a different version of ${countOf(copyCount, 'document')}. Both versions are kept, and the backup’s is marked “(restored)”.`,
     keptCount > 0 && `Skipped ${countOf(keptCount, 'document')} that you already have.`,
-    damagedTitles.length > 0 && `Damaged in this backup, and left out: ${quoteTitles(damagedTitles)}.`,
+    damagedTitles.length > 0 && listTitlesUnder('Damaged in this backup, and left out:', damagedTitles),
     damagedSignatureCount > 0 && `Left out ${countOf(damagedSignatureCount, 'damaged signature')}.`,
   ];
   return {
     title: titleOf(report),
     message: paragraphs.filter(Boolean).join('\n\n') || 'This backup holds no documents.',
   };
-}
-
-export function quoteTitles(titles: string[]): string {
-  return titles.map((title) => `“${title}”`).join(', ');
 }
 
 function titleOf({ addedCount, damagedTitles }: RestoreReport): string {
