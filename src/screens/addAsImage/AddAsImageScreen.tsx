@@ -70,7 +70,9 @@ function AddAsImage({ documentId, page, pageNumber }: AddAsImageProps): ReactEle
         <TickRow
           label="Keep both pages"
           description={
-            adding.canKeepBoth ? 'If not, the image replaces this page.' : 'This document is full.'
+            adding.canKeepBoth
+              ? 'If not, the image replaces this page.'
+              : 'This document is full, so the image replaces this page.'
           }
           isTicked={adding.shouldKeepBoth}
           isDisabled={!adding.canKeepBoth}
