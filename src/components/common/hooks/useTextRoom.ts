@@ -8,6 +8,6 @@ import { MAX_FONT_SCALE } from '../Text';
  */
 export function useTextRoom(minWidth: number): ViewStyle {
   const { fontScale } = useWindowDimensions();
-  // Not `flexShrink`: Yoga ignores the basis of a row's only child that can both grow and shrink.
-  return { flexGrow: 1, flexBasis: minWidth * Math.min(fontScale, MAX_FONT_SCALE), maxWidth: '100%' };
+  // Not `flexBasis`: Yoga keeps the first one that it lays out, and would miss a change of the text size.
+  return { flexGrow: 1, width: minWidth * Math.min(fontScale, MAX_FONT_SCALE), maxWidth: '100%' };
 }
