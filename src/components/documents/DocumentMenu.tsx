@@ -1,5 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../app/core/hooks';
@@ -34,7 +34,7 @@ export default function DocumentMenu({
           actions={[
             { label: 'Rename', icon: PencilLine, onPress: () => setRenamed(document) },
             ...otherActions,
-            { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => deletion.run(document) },
+            { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deletion.run(document) },
           ]}
           onClose={onClose}
         />

@@ -1,6 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useAppDispatch } from '../../app/core/hooks';
 import { deletePage } from '../../app/documents/organise';
@@ -46,7 +46,7 @@ export function usePageActions({ id: documentId, pages }: Document): PageActions
   }
 
   function deleteAction({ id }: Page): SheetAction {
-    return { label: 'Delete page', icon: Trash2, isDestructive: true, onPress: () => deletion.run(id) };
+    return { label: 'Delete page', icon: Trash, isDestructive: true, onPress: () => deletion.run(id) };
   }
 
   return { editAction, deleteAction };

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useAction } from '../common/hooks/useAction';
@@ -23,5 +23,5 @@ export default function DeleteButton({ label, consequence, onDelete }: DeleteBut
     };
     if (await confirm(question)) await onDelete();
   });
-  return <IconButton icon={Trash2} label={label} tone="supporting" onPress={remove.run} />;
+  return <IconButton icon={Trash} label={label} tone="supporting" onPress={remove.run} />;
 }

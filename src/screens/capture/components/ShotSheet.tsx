@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -33,7 +33,7 @@ export default function ShotSheet({ shot, pageNumber, onRemove, onClose }: ShotS
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button label="Remove" icon={Trash2} variant="neutral" onPress={onRemove} />
+          <Button label="Remove" icon={Trash} variant="neutral" onPress={onRemove} />
           <Button
             label="Rotate"
             icon={RotateCw}

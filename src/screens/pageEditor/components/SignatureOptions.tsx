@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -46,7 +46,7 @@ export default function SignatureOptions({ editor }: SignatureOptionsProps): Rea
         </ScrollView>
         {selected && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label="Remove signature"
             tone="danger"
             onPress={() => editor.commit((edits) => withoutOverlay(edits, selected))}

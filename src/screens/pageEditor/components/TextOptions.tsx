@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,7 +34,7 @@ export default function TextOptions({ editor }: TextOptionsProps): ReactElement 
         />
         <IconButton icon={Pencil} label="Edit text" onPress={() => editor.chooseTool('typing', overlay.id)} />
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           label="Remove text"
           tone="danger"
           onPress={() => editor.commit((edits) => withoutOverlay(edits, overlay))}

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/core/hooks';
@@ -37,7 +37,7 @@ export default function DeleteAllSection(): ReactElement {
   return (
     <>
       <RowGroup>
-        <SettingsRow icon={Trash2} label="Delete all data" isDestructive onPress={handlePress} />
+        <SettingsRow icon={Trash} label="Delete all data" isDestructive onPress={handlePress} />
       </RowGroup>
       {deleteAll.isBusy && <ProgressDialog title="Deleting" />}
     </>

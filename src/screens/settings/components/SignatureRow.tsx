@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,7 +38,7 @@ export default function SignatureRow({ signature, number }: SignatureRowProps): 
     <View style={styles.row}>
       <SignatureTile signature={signature} style={styles.tile} />
       <IconButton
-        icon={Trash2}
+        icon={Trash}
         label={`Delete signature ${number}`}
         tone="danger"
         onPress={() => void handleDelete()}
