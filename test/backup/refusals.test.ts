@@ -76,6 +76,16 @@ test.each(['../note', 'documents/another/photo.jpg', 'documents/ID/..', 'documen
   },
 );
 
+test('a photo outside its folder is refused although the backup calls it lost', () => {
+  const path = 'documents/another/photo.jpg';
+  const misplaced = editRecord(sound, recordNameOf(documentId), ({ pages }) => (pages[0].sourceUri = path));
+  const zip = editRecord(misplaced, MANIFEST_NAME, ({ documents }) => {
+    documents.find(({ id }) => id === documentId).lostFiles = [path];
+  });
+
+  return expectRefusal(zip, 'outside their folder');
+});
+
 test('a backup with a document whose id is a path is refused', () => {
   const zip = editRecord(sound, MANIFEST_NAME, ({ documents }) => (documents[0].id = '..'));
 

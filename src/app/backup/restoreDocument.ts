@@ -4,7 +4,7 @@ import type { FileWriter } from '../../device/files';
 import type { AppThunk } from '../core/store';
 import { withDocumentFolder } from '../documents/addPages';
 import { putDocument } from '../documents/changeDocument';
-import { folderOf } from '../documents/documentFiles';
+import { filesOf, folderOf } from '../documents/documentFiles';
 import { selectCard } from '../documents/librarySlice';
 import type { Document } from '../documents/records';
 import { MAX_TITLE_LENGTH } from '../documents/titles';
@@ -55,13 +55,14 @@ export function restoreDocument(
     const { id } = heading;
     const backedUp = await restoration.archive.readRecord(recordNameOf(id), backedUpDocumentSchema);
     if (backedUp.id !== id) throw refusal('damaged');
-    const names = backedUpFiles(backedUp, heading).map((path) => nameInFolder(path, folderOf(id)));
+    for (const path of filesOf(backedUp)) checkInFolder(path, folderOf(id));
 
     await dispatch(
       withDocumentFolder(restoredId, async () => {
-        for (const name of names) {
-          const writer = await files.openWriter(files.libraryUri(`${folderOf(restoredId)}/${name}`));
-          await unpackInto(writer, restoration, `${folderOf(id)}/${name}`).finally(writer.close);
+        for (const path of backedUpFiles(backedUp, heading)) {
+          const restoredPath = folderOf(restoredId) + path.slice(folderOf(id).length);
+          const writer = await files.openWriter(files.libraryUri(restoredPath));
+          await unpackInto(writer, restoration, path).finally(writer.close);
         }
         await dispatch(putDocument(restoredId === id ? backedUp : copyOf(backedUp, restoredId)));
       }),
@@ -69,12 +70,10 @@ export function restoreDocument(
   };
 }
 
-/** A file's name. Refuses a path that leads anywhere but straight into `folder`. */
-function nameInFolder(path: string, folder: string): string {
+/** Refuses a path that leads anywhere but straight into `folder`. */
+function checkInFolder(path: string, folder: string): void {
   if (!path.startsWith(`${folder}/`)) throw refusal('unsafe');
-  const name = path.slice(`${folder}/`.length);
-  checkPlainName(name);
-  return name;
+  checkPlainName(path.slice(`${folder}/`.length));
 }
 
 function unpackInto(writer: FileWriter, { archive, countBytes }: Restoration, path: string): Promise<void> {
