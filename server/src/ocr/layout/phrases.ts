@@ -36,12 +36,12 @@ const SURROUNDINGS = {
   reversed: { distances: [0.2], share: 0.85 },
 };
 
-export function isDottedLine(blobs: Blob[]): boolean {
+function isDottedLine(blobs: Blob[]): boolean {
   return blobs.filter(isSolidDot).length > Math.max(4, 0.7 * blobs.length);
 }
 
 /** A letter that touches the next line would make the chain two lines high, so it adds only its width. */
-export function encloseChain(blobs: Blob[]): Inked {
+function encloseChain(blobs: Blob[]): Inked {
   const usualHeight = quantile(blobs.map(heightOf), 0.8);
   const { top, bottom } = enclose(blobs.filter((blob) => heightOf(blob) <= 1.8 * usualHeight));
   const { left, right } = enclose(blobs);
@@ -63,12 +63,21 @@ export function addMarks(chains: Phrase[], specks: Blob[], layer: Layer): Phrase
   return groupWithMarks(chains, marks).map((group) => ({ ...joinPhrases(group), shade: group[0].shade }));
 }
 
-export function shadeAround(chain: Inked, layer: Layer, tone: Tone, sheet: Sheet): number {
+function shadeAround(chain: Inked, layer: Layer, tone: Tone, sheet: Sheet): number {
   const { distances, share } = SURROUNDINGS[tone];
   const shades = distances
     .map((distance) => grow(chain, distance * heightOf(chain)))
     .map((frame) => shadeOfFrame(layer, frame, share, ({ x, y }) => toPhoto(sheet, x, y)));
   return Math.min(...shades) / darknessOf(chain.blobs);
+}
+
+/** The letters in chains, the widest first, each with the shade of its ground. */
+export function findChains(letters: Blob[], layer: Layer, tone: Tone, sheet: Sheet): Phrase[] {
+  return chainLetters(letters)
+    .filter((blobs) => !isDottedLine(blobs))
+    .map(encloseChain)
+    .map((chain) => ({ ...chain, layer, shade: shadeAround(chain, layer, tone, sheet) }))
+    .sort((a, b) => widthOf(b) - widthOf(a));
 }
 
 function deepestShadeFor({ blobs }: Inked, print: Print, tone: Tone): number {
@@ -84,12 +93,8 @@ function findPhrasesOfTone(survey: Survey, tone: Tone, sheet: Sheet): Phrase[] {
   const isLetter = (blob: Blob): boolean => heightOf(blob) >= clamp(print.size / 2, 4, 8);
   const blobs = findLetters(flatten(layer.ink, sheet), print);
   const specks = blobs.filter((blob) => !isLetter(blob));
-  const chains = chainLetters(blobs.filter(isLetter))
-    .filter((letters) => !isDottedLine(letters))
-    .map(encloseChain)
-    .map((chain) => ({ ...chain, layer, shade: shadeAround(chain, layer, tone, sheet) }))
+  const chains = findChains(blobs.filter(isLetter), layer, tone, sheet)
     .filter((chain) => chain.shade < deepestShadeFor(chain, print, tone))
-    .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, MOST_CHAINS);
   return addMarks(withoutDesk(chains, survey, sheet), specks, layer);
 }

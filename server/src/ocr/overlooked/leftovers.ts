@@ -1,14 +1,6 @@
-import { grow, heightOf, scaleBox, widthOf, type Box } from '../box';
-import { chainLetters } from '../layout/chains';
+import { grow, heightOf, scaleBox, type Box } from '../box';
 import { withoutDesk } from '../layout/desk';
-import {
-  addMarks,
-  encloseChain,
-  isDottedLine,
-  joinPhrases,
-  shadeAround,
-  type Phrase,
-} from '../layout/phrases';
+import { addMarks, findChains, joinPhrases, type Phrase } from '../layout/phrases';
 import { groupIntoRows } from '../layout/rows';
 import { findBlobs, type Blob } from '../picture/blobs';
 import type { GreyImage } from '../picture/greyImage';
@@ -47,12 +39,9 @@ export function chainIntoLines(
   { survey, sheet }: FlatPage,
 ): Phrase[] {
   const specks = blobs.filter((blob) => heightOf(blob) < smallestLetter);
-  const chains = chainLetters(blobs.filter((blob) => heightOf(blob) >= smallestLetter))
-    .filter((letters) => !isDottedLine(letters))
-    .map(encloseChain)
-    .map((chain) => ({ ...chain, layer, shade: shadeAround(chain, layer, 'main', sheet) }))
+  const letters = blobs.filter((blob) => heightOf(blob) >= smallestLetter);
+  const chains = findChains(letters, layer, 'main', sheet)
     .filter((chain) => chain.shade < deepestShade)
-    .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, MOST_CHAINS);
   const phrases = addMarks(withoutDesk(chains, survey, sheet), specks, layer);
   return groupIntoRows(phrases, WIDEST_SPACE, []).map(joinPhrases);
